@@ -1,0 +1,22 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'marked',
+  'github-slugger',
+  'react-error-boundary',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/libraryMocks.js'],
+    transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
