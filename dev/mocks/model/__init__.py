@@ -1,0 +1,1 @@
+"""A stand-in for the institution's OpenAI-compatible model server. It holds no model."""
