@@ -1,0 +1,3 @@
+export const tabRoute = null;
+
+export const stackRoutes = [];
