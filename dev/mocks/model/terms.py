@@ -25,7 +25,9 @@ GREEK_STOP_WORDS = """
     τους των υπό ως
 """
 
-WORD_PATTERN = re.compile(r"[^\W_]+")
+# Superscripts are exponents or footnote marks, and subscripts belong to their word: SpO₂ is SpO2.
+WORD_PATTERN = re.compile(r"[^\W_⁰¹²³⁴⁵⁶⁷⁸⁹]+")
+SUBSCRIPT_DIGITS = str.maketrans("₀₁₂₃₄₅₆₇₈₉", "0123456789")
 GREEK_LETTER_PATTERN = re.compile(r"[α-ω]")
 
 
@@ -47,5 +49,5 @@ def stem_word(word: str) -> str:
 
 def extract_stems(text: str) -> set[str]:
     """Return the distinct stems of the words in `text` that are not stop words."""
-    words = WORD_PATTERN.findall(fold_text(text))
+    words = WORD_PATTERN.findall(fold_text(text).translate(SUBSCRIPT_DIGITS))
     return {stem_word(word) for word in words if word not in STOP_WORDS}
