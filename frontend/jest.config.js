@@ -15,6 +15,7 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/libraryMocks.js'],
+    setupFilesAfterEnv: ['<rootDir>/testing/testLifecycle.js'],
     transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
   };
 }

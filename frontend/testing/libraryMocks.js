@@ -8,3 +8,22 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [{ languageCode: 'en' }]),
+  getCalendars: jest.fn(() => [{ timeZone: 'Europe/Athens' }]),
+}));
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
+jest.mock('expo-crypto', () => {
+  const { createHash, getRandomValues, randomUUID } = require('node:crypto');
+  return {
+    ...jest.requireActual('expo-crypto'),
+    randomUUID,
+    getRandomValues,
+    digestStringAsync: async (algorithm, text, { encoding }) =>
+      createHash(algorithm).update(text).digest(encoding),
+  };
+});

@@ -1,0 +1,26 @@
+import httpClient from './httpClient';
+
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+const EXPORT_TIMEOUT_MS = 60_000;
+
+/** @returns {Promise<Schemas['Profile']>} */
+export function fetchProfile() {
+  return httpClient.get('/me');
+}
+
+/**
+ * @param {Schemas['ProfileUpdate']} patch
+ * @returns {Promise<Schemas['Profile']>}
+ */
+export function patchProfile(patch) {
+  return httpClient.patch('/me', patch);
+}
+
+export function fetchDataExport() {
+  return httpClient.get('/me/export', { timeout: EXPORT_TIMEOUT_MS });
+}
+
+export function deleteAccount() {
+  return httpClient.delete('/me');
+}

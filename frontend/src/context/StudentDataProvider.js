@@ -1,0 +1,23 @@
+import { Fragment } from 'react';
+
+import { useAccountLanguageSync } from '../hooks/profile';
+import { useRefusedWriteMessages } from '../hooks/writeQueue';
+import { useSession } from './SessionProvider';
+
+/** Hooks that run for as long as a student is signed in, whichever screen is open. */
+function StudentEffects() {
+  useAccountLanguageSync();
+  useRefusedWriteMessages();
+  return null;
+}
+
+/** Remounts `children` when the student changes, so no component state outlives a session. */
+export default function StudentDataProvider({ children }) {
+  const { studentId } = useSession();
+  return (
+    <Fragment key={studentId}>
+      {studentId !== null && <StudentEffects />}
+      {children}
+    </Fragment>
+  );
+}

@@ -1,0 +1,15 @@
+/** A set of listeners. `subscribe` returns the function that unsubscribes, as React expects. */
+export function createEmitter() {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit(event) {
+      [...listeners].forEach((listener) => listener(event));
+    },
+  };
+}

@@ -1,0 +1,98 @@
+import { onlineManager } from '@tanstack/react-query';
+
+import { isPermanentError } from '../api/errors';
+import { getBackoffDelay } from './backoff';
+import { subscribeToDeviceState } from './deviceState';
+import { createEmitter } from './emitter';
+import { getWriteDefinition } from './writeDefinitions';
+
+/**
+ * One student's durable queue of writes, sent one at a time and in order until `signal` aborts.
+ *
+ * The query cache holds only what the server has accepted. `useOptimisticQuery` applies pending
+ * writes on top of it, so a refetch cannot hide a write, and dropping a write reverts it.
+ */
+export async function openWriteQueue({ namespace, queryClient, signal }) {
+  const changes = createEmitter();
+  const refusals = createEmitter();
+  let writes = [...(await namespace.readEntries()).values()]
+    .filter((write) => getWriteDefinition(write) !== undefined)
+    .sort((a, b) => a.sequenceNumber - b.sequenceNumber);
+  let isFlushing = false;
+  let retryCount = 0;
+  let retryTimer;
+
+  function removeWrite(write) {
+    writes = writes.filter((pendingWrite) => pendingWrite !== write);
+    changes.emit();
+    return namespace.removeEntry(write.sequenceNumber);
+  }
+
+  async function commitToCache({ queryKey, update }) {
+    // A response that is still in flight may predate the write.
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueriesData({ queryKey }, (data) => (data === undefined ? data : update(data)));
+  }
+
+  /** Resolves once `write` is accepted or refused for good. Throws when it has to be retried. */
+  async function sendWrite(write) {
+    const definition = getWriteDefinition(write);
+    const updates = definition.getOptimisticUpdates(write);
+    try {
+      await definition.send(write);
+      await Promise.all(updates.map(commitToCache));
+    } catch (error) {
+      if (signal.aborted || !isPermanentError(error)) {
+        throw error;
+      }
+      refusals.emit(write);
+    }
+    await removeWrite(write);
+    const updatedKeys = updates.map(({ queryKey }) => queryKey);
+    for (const queryKey of [...updatedKeys, ...definition.getInvalidatedKeys(write)]) {
+      queryClient.invalidateQueries({ queryKey });
+    }
+  }
+
+  async function flushWrites() {
+    if (isFlushing) {
+      return;
+    }
+    isFlushing = true;
+    clearTimeout(retryTimer);
+    try {
+      while (writes.length > 0 && onlineManager.isOnline() && !signal.aborted) {
+        await sendWrite(writes[0]);
+        retryCount = 0;
+      }
+    } catch {
+      if (!signal.aborted) {
+        retryTimer = setTimeout(flushWrites, getBackoffDelay(retryCount));
+        retryCount += 1;
+      }
+    } finally {
+      isFlushing = false;
+    }
+  }
+
+  /** Resolves when the write is stored, which is before it is sent. */
+  async function enqueueWrite(type, payload) {
+    const sequenceNumber = (writes.at(-1)?.sequenceNumber ?? 0) + 1;
+    const write = { sequenceNumber, type, payload, createdAt: new Date().toISOString() };
+    writes = [...writes, write];
+    changes.emit();
+    await namespace.writeEntry(sequenceNumber, write);
+    flushWrites();
+  }
+
+  subscribeToDeviceState(flushWrites, signal);
+  signal.addEventListener('abort', () => clearTimeout(retryTimer));
+  flushWrites();
+
+  return {
+    enqueueWrite,
+    getPendingWrites: () => writes,
+    subscribeToChanges: changes.subscribe,
+    subscribeToRefusals: refusals.subscribe,
+  };
+}
