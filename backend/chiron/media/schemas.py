@@ -1,0 +1,5 @@
+from chiron.core.schemas import ResponseSchema
+
+
+class MediaFileResponse(ResponseSchema):
+    key: str
