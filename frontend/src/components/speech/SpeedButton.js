@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import { createThemedStyles } from '../../styles';
+import AppText from '../ui/AppText';
+import Touchable from '../ui/Touchable';
+
+/** Each press selects the next of `speeds`, and the first after the last. */
+export default function SpeedButton({ speed, speeds, onChange }) {
+  const { t } = useTranslation();
+  const { formatSpeed } = useFormatters();
+  const styles = useStyles();
+
+  function handlePress() {
+    onChange(speeds[(speeds.indexOf(speed) + 1) % speeds.length]);
+  }
+
+  return (
+    <Touchable
+      aria-label={t('speech.changeSpeed', { speed: formatSpeed(speed) })}
+      onPress={handlePress}
+      style={styles.button}
+    >
+      <View style={styles.pill}>
+        <AppText variant="secondary" weight="medium" color="muted" maxFontSizeMultiplier={1.4}>
+          {formatSpeed(speed)}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  button: {
+    minHeight: theme.minTouchSize,
+    justifyContent: 'center',
+    borderRadius: theme.radius.full,
+  },
+  pill: {
+    minWidth: theme.minTouchSize,
+    alignItems: 'center',
+    paddingHorizontal: theme.spacing.sm,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderColor: theme.colors.border,
+    borderRadius: theme.radius.full,
+  },
+}));

@@ -1,0 +1,86 @@
+import { LETTER, SUPERSCRIPT_DIGITS } from './characterClasses';
+
+/**
+ * @typedef {object} Span A run of text with one style, or a citation marker.
+ * @property {string} text Empty for a citation marker.
+ * @property {number} [citationIndex] Zero-based: the marker "[1]" has index 0.
+ * @property {boolean} [isBold]
+ * @property {boolean} [isItalic]
+ * @property {boolean} [isCode]
+ */
+
+const CITATION_MARKER = / ?\[(\d+(?:, ?\d+)*)\]/g;
+// A table cell has no other syntax for a line break.
+const LINE_BREAK_TAG = /<br ?\/?>/gi;
+const SPACE_IN_QUANTITY = new RegExp(
+  String.raw`(?<=[\d${SUPERSCRIPT_DIGITS}½¼¾]) (?=${LETTER}|[%°×])|(?<=[×<>≤≥]) (?=\d)`,
+  'g',
+);
+const WORD_START = new RegExp(String.raw`^(?:${LETTER}|\d)`);
+
+export const NO_BREAK_SPACE = '\u00A0';
+
+function splitAtCitations(text, style, citationCount) {
+  const spans = [];
+  let startIndex = 0;
+  for (const match of text.matchAll(CITATION_MARKER)) {
+    const numbers = match[1].split(',').map(Number);
+    if (numbers.some((number) => number < 1 || number > citationCount)) continue;
+    spans.push({ ...style, text: text.slice(startIndex, match.index) });
+    spans.push(...numbers.map((number) => ({ text: '', citationIndex: number - 1 })));
+    startIndex = match.index + match[0].length;
+  }
+  spans.push({ ...style, text: text.slice(startIndex) });
+  return spans.filter((span) => span.text !== '' || isCitation(span));
+}
+
+export function isCitation(span) {
+  return span.citationIndex !== undefined;
+}
+
+/** Flattens marked's inline tokens. A link keeps its label and an image its alternative text. */
+export function createSpans(tokens, citationCount, style = {}) {
+  return tokens.flatMap((token) => {
+    switch (token.type) {
+      case 'strong':
+        return createSpans(token.tokens, citationCount, { ...style, isBold: true });
+      case 'em':
+        return createSpans(token.tokens, citationCount, { ...style, isItalic: true });
+      case 'link':
+      case 'image':
+        return createSpans(token.tokens, citationCount, style);
+      case 'codespan':
+        return { text: token.text, isCode: true };
+      case 'br':
+        return { text: '\n' };
+      case 'checkbox':
+        return [];
+      default:
+        return splitAtCitations(token.text.replace(LINE_BREAK_TAG, '\n'), style, citationCount);
+    }
+  });
+}
+
+/** Returns the text without citation markers. "5[1]0" becomes "5 0", never "50". */
+export function joinSpans(spans) {
+  return spans
+    .map((span, index) => {
+      const isBeforeWord = WORD_START.test(spans[index + 1]?.text ?? '');
+      return isCitation(span) && isBeforeWord ? ' ' : span.text;
+    })
+    .join('');
+}
+
+/** Makes the space between a number and its unit non-breaking, also across two spans. */
+export function bindNumbersToUnits(spans) {
+  const boundText = spans
+    .map((span) => span.text)
+    .join('')
+    .replace(SPACE_IN_QUANTITY, NO_BREAK_SPACE);
+  let endIndex = 0;
+  return spans.map((span) => {
+    const startIndex = endIndex;
+    endIndex += span.text.length;
+    return { ...span, text: boundText.slice(startIndex, endIndex) };
+  });
+}
