@@ -12,7 +12,7 @@ import { stackRoutes } from './routes';
 
 const Stack = createStackNavigator();
 
-export default function RootNavigator() {
+export default function RootNavigator({ initialState }) {
   const { status } = useSession();
   const theme = useAppTheme();
   const isMotionReduced = useReducedMotion();
@@ -20,7 +20,11 @@ export default function RootNavigator() {
   if (status === 'restoring') return null;
 
   return (
-    <NavigationContainer theme={theme.navigation} onReady={SplashScreen.hide}>
+    <NavigationContainer
+      initialState={initialState}
+      theme={theme.navigation}
+      onReady={SplashScreen.hide}
+    >
       <Stack.Navigator
         screenOptions={{
           headerShown: false,

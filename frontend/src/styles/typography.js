@@ -1,9 +1,14 @@
-// Each weight is a separate family: Android ignores fontWeight on a font loaded at run time.
+import { Platform } from 'react-native';
+
+// expo-font registers each face as its own family, so styles set no fontWeight or fontStyle.
 export const fontFamilies = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
+  italic: 'Inter_400Regular_Italic',
+  semiboldItalic: 'Inter_600SemiBold_Italic',
+  monospace: Platform.select({ ios: 'Menlo', default: 'monospace' }),
 };
 
 export const typography = {

@@ -1,10 +1,13 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles } from '../../styles';
 import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
 import IconTile from '../ui/IconTile';
 import Touchable from '../ui/Touchable';
+
+// Above this font scale the tile is omitted, because the text needs its width.
+const MAX_TILE_FONT_SCALE = 1.5;
 
 /**
  * `icon` and `tone` draw a tile, and `leading` is for any other element in that position.
@@ -28,6 +31,7 @@ export default function ListRow({
   children,
   ...containerProps
 }) {
+  const { fontScale } = useWindowDimensions();
   const styles = useStyles();
   const Container = onPress ? Touchable : View;
 
@@ -38,7 +42,9 @@ export default function ListRow({
       style={[styles.row, disabled && styles.disabled, style]}
     >
       {leading}
-      {icon && <IconTile icon={icon} tone={destructive ? 'error' : tone} />}
+      {icon && fontScale <= MAX_TILE_FONT_SCALE && (
+        <IconTile icon={icon} tone={destructive ? 'error' : tone} />
+      )}
       <View style={styles.body}>
         <AppText
           weight="semibold"

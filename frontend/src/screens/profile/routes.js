@@ -1,3 +1,11 @@
-export const tabRoute = null;
+import NoticesScreen from './NoticesScreen';
+import ProfileScreen from './ProfileScreen';
 
-export const stackRoutes = [];
+export const tabRoute = {
+  name: 'Profile',
+  component: ProfileScreen,
+  icon: 'person',
+  labelKey: 'common.tabs.profile',
+};
+
+export const stackRoutes = [{ name: 'Notices', component: NoticesScreen }];

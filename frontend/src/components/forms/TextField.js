@@ -1,0 +1,53 @@
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { TextInput } from 'react-native-paper';
+
+import { createThemedStyles, useAppTheme } from '../../styles';
+import AppText from '../ui/AppText';
+
+/** A labelled react-hook-form field with its validation message. `tone` colours the focused border. */
+export default function TextField({
+  control,
+  name,
+  rules,
+  label,
+  tone = 'primary',
+  ...inputProps
+}) {
+  const { field, fieldState } = useController({ control, name, rules });
+  const { ref, value, onChange, onBlur } = field;
+  const theme = useAppTheme();
+  const styles = useStyles();
+
+  return (
+    <View style={styles.field}>
+      <AppText variant="secondary" weight="semibold">
+        {label}
+      </AppText>
+      <TextInput
+        {...inputProps}
+        ref={ref}
+        mode="outlined"
+        aria-label={label}
+        value={value}
+        error={fieldState.invalid}
+        activeOutlineColor={theme.tones[tone].color}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        outlineStyle={styles.outline}
+        style={styles.input}
+      />
+      {fieldState.error && (
+        <AppText role="alert" aria-live="polite" variant="secondary" color="error">
+          {fieldState.error.message}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  field: { gap: theme.spacing.sm },
+  input: { backgroundColor: theme.colors.background },
+  outline: { borderRadius: theme.radius.card },
+}));
