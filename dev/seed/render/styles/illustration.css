@@ -1,0 +1,4 @@
+main {
+  width: 400px;
+  height: 250px;
+}
