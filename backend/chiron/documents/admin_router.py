@@ -40,5 +40,5 @@ async def get_document(document_id: UUID, session: AdminSession) -> AdminDocumen
 
 @router.delete("/documents/{document_id}", status_code=204)
 async def delete_document(document_id: UUID, session: AdminSession) -> None:
-    """Removes the file and its chunks. Earlier answers keep their citations' titles and snippets."""
+    """Removes the file and its chunks. Earlier answers keep their citations."""
     await service.delete_document(session, document_id=document_id)

@@ -69,4 +69,10 @@ def create_policies() -> None:
     visible_document = "document_id = ANY(ARRAY(SELECT id FROM documents))"
     grant_rows(STUDENT, "SELECT", "document_chunks", f"{VISIBLE_COURSE} AND {visible_document}")
     grant_media_files("documents", "storage_key")
-    grant_rows(ADMIN, "SELECT, INSERT, UPDATE, DELETE", "documents", VISIBLE_COURSE)
+    grant_rows(
+        ADMIN,
+        "SELECT, INSERT, UPDATE, DELETE",
+        "documents",
+        VISIBLE_COURSE,
+        write_condition="EXISTS (SELECT FROM media_files WHERE key = storage_key)",
+    )

@@ -1,5 +1,5 @@
 import pytest
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from chiron.documents.chunking import MAX_CHUNK_LENGTH, split_into_chunks
@@ -42,13 +42,11 @@ def test_blank_page_has_no_chunks():
     assert split_into_chunks(" \n ") == []
 
 
-@settings(derandomize=True, deadline=None)
 @given(page_texts)
 def test_chunks_preserve_every_character_in_order(text):
     assert "".join("".join(split_into_chunks(text)).split()) == "".join(text.split())
 
 
-@settings(derandomize=True, deadline=None)
 @given(page_texts)
 def test_chunk_length_is_bounded(text):
     assert all(0 < len(chunk) <= MAX_CHUNK_LENGTH for chunk in split_into_chunks(text))

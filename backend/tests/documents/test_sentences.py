@@ -1,5 +1,5 @@
 import pytest
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from chiron.documents.sentences import split_sentences
@@ -30,7 +30,6 @@ def test_newline_ends_a_sentence():
     assert split_sentences("Warfarin\n\n • check the INR \n") == ["Warfarin", "• check the INR"]
 
 
-@settings(derandomize=True, deadline=None)
 @given(st.text(alphabet="aBκΩ1.;?) \n"))
 def test_splitting_preserves_every_word_in_order(text):
     assert " ".join(split_sentences(text)).split() == text.split()

@@ -18,7 +18,7 @@ MAX_PAGE_COUNT = 3000
 PAGES_PER_BATCH = 100
 ENCRYPTION_ERROR_CODES = (pdfium_raw.FPDF_ERR_PASSWORD, pdfium_raw.FPDF_ERR_SECURITY)
 
-# PDFium is not thread-safe, even across documents.
+# PDFium is not thread-safe, even across documents. Reading one at a time also bounds memory.
 _pdfium_lock = threading.Lock()
 
 
@@ -44,7 +44,8 @@ def extract_pages(path: Path) -> list[str]:
     if path.stat().st_size > MAX_FILE_SIZE_BYTES:
         raise PdfRejectedError(RejectionReason.TOO_LARGE)
     try:
-        layouts = _read_layouts(path)
+        with _pdfium_lock:
+            layouts = _read_layouts(path)
     except pdfium.PdfiumError as error:
         is_encrypted = error.err_code in ENCRYPTION_ERROR_CODES
         reason = RejectionReason.ENCRYPTED if is_encrypted else RejectionReason.DAMAGED
@@ -58,14 +59,14 @@ def extract_pages(path: Path) -> list[str]:
 
 
 def _read_layouts(path: Path) -> list[PageLayout]:
-    with _pdfium_lock, pdfium.PdfDocument(path) as document:
+    with pdfium.PdfDocument(path) as document:
         page_count = len(document)
     if page_count > MAX_PAGE_COUNT:
         raise PdfRejectedError(RejectionReason.TOO_MANY_PAGES)
 
     layouts = []
     for start in range(0, page_count, PAGES_PER_BATCH):
-        with _pdfium_lock, pdfium.PdfDocument(path) as document:
+        with pdfium.PdfDocument(path) as document:
             for page_index in range(start, min(start + PAGES_PER_BATCH, page_count)):
                 with closing(document[page_index]) as page:
                     layouts.append(read_page_layout(page))
