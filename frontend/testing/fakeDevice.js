@@ -1,9 +1,10 @@
 import { addEventListener } from '@react-native-community/netinfo';
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 
+import { watchDeviceState } from '../src/services/deviceState';
 import { createEmitter } from '../src/services/emitter';
 
 const connectivityEvents = createEmitter();
@@ -32,7 +33,6 @@ export function setDeviceLanguage(languageCode) {
 
 export function resetDevice() {
   isConnected = true;
-  onlineManager.setOnline(true);
   addEventListener.mockImplementation((listener) => {
     listener({ isConnected });
     return connectivityEvents.subscribe(listener);
@@ -45,4 +45,5 @@ export function resetDevice() {
   }));
 
   setDeviceLanguage('en');
+  watchDeviceState();
 }

@@ -3,10 +3,11 @@ import { randomUUID } from 'expo-crypto';
 
 import { ApiError } from '../api/errors';
 import { buildApiUrl } from '../api/httpClient';
+import { subscribeToDeviceState } from './deviceState';
 import { createEmitter } from './emitter';
 import { selectKeysToEvict } from './storage/eviction';
 
-export const MAX_MEDIA_BYTES = 500_000_000;
+export const MAX_MEDIA_BYTES = 300_000_000;
 export const PREFETCH_CONCURRENCY = 3;
 
 /** Deletes every file in `fileStore` whose name is not in the Set `retainedFileNames`. */
@@ -123,6 +124,8 @@ export async function openMediaCache({ namespace, fileStore, tokenManager, signa
       }
     }
   }
+
+  subscribeToDeviceState(() => prefetchFiles([...prefetchQueue]), signal);
 
   return { getFileUri, prefetchFiles, subscribeToProgress: progressEvents.subscribe };
 }

@@ -51,9 +51,10 @@ export async function persistQueries(queryClient, namespace) {
     if (query.meta?.persist === false) {
       return;
     }
-    if (type === 'removed') {
+    // A record that the student may no longer see must not return after a restart.
+    if (type === 'removed' || action?.error?.code === 'not_found') {
       removeQuery(query.queryHash);
-    } else if (type === 'updated' && action.type === 'success') {
+    } else if (action?.type === 'success') {
       storeQuery(query);
     }
   });
