@@ -1,0 +1,53 @@
+import { createTokens } from '../../mocks/fixtures/auth.js';
+import { startFixtureServer } from '../../mocks/fixtureServer/server.js';
+import { baseTest } from '../../playwright/baseTest.js';
+import { createAppDriver } from './appDriver.js';
+
+export const test = baseTest.extend({
+  language: ['en', { option: true }],
+  isSignedIn: [true, { option: true }],
+
+  fixtureServer: async ({}, provide) => {
+    const server = await startFixtureServer();
+    await provide(server);
+    await server.close();
+  },
+
+  apiUrl: ({ fixtureServer }, provide) => provide(fixtureServer.url),
+
+  initialLocalStorage: ({ isSignedIn, language }, provide) =>
+    provide(isSignedIn ? { 'chiron.tokens.v1': JSON.stringify(createTokens(language)) } : {}),
+
+  app: async ({ page, language }, provide, testInfo) => {
+    await provide(await createAppDriver({ page, language, testInfo }));
+  },
+});
+
+const SWITCHES_BY_STATE = {
+  content: {},
+  loading: { isPending: true },
+  empty: { isEmpty: true },
+  error: { status: 503 },
+  offline: {},
+};
+
+/**
+ * Declares a scenario for each standard state of a screen, saved as `<screenName>-<state>`.
+ * `open(app)` navigates to the screen, whose data comes from the fixture `routes`.
+ */
+export function captureScreenStates(screenName, { routes, open, omittedStates = [] }) {
+  for (const [state, routeSwitch] of Object.entries(SWITCHES_BY_STATE)) {
+    if (omittedStates.includes(state)) continue;
+
+    test(`${screenName}-${state}`, async ({ app, fixtureServer, network }) => {
+      routes.forEach((route) => fixtureServer.setSwitch(route, routeSwitch));
+      await app.launch();
+      await open(app);
+      if (state === 'offline') {
+        await app.waitUntilRendered();
+        await network.goOffline();
+      }
+      await app.captureState(`${screenName}-${state}`, { isLoading: state === 'loading' });
+    });
+  }
+}

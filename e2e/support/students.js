@@ -1,0 +1,19 @@
+import { randomUUID } from 'node:crypto';
+
+import { courseIds as demoCourseIds } from '../../dev/seed/demo.mjs';
+
+export async function enrolStudent(adminApi, { email, name }, courseId) {
+  const buffer = Buffer.from(`email,name\n${email},${name}\n`);
+  await adminApi.post(`/admin/courses/${courseId}/roster`, {
+    multipart: { file: { name: 'roster.csv', mimeType: 'text/csv', buffer } },
+  });
+}
+
+/** Invites a new student, by default to the three demo courses, and returns `{email, name}`. */
+export async function inviteStudent(adminApi, courseIds = Object.values(demoCourseIds)) {
+  const student = { email: `student-${randomUUID().slice(0, 8)}@example.edu`, name: 'Sam Taylor' };
+  for (const courseId of courseIds) {
+    await enrolStudent(adminApi, student, courseId);
+  }
+  return student;
+}
