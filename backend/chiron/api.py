@@ -4,7 +4,6 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 
-from chiron.accounts.admin_router import router as accounts_admin_router
 from chiron.accounts.router import router as accounts_router
 from chiron.assessments.admin_router import router as assessments_admin_router
 from chiron.assessments.router import router as assessments_router
@@ -27,6 +26,7 @@ from chiron.media.router import router as media_router
 from chiron.progress.router import router as progress_router
 from chiron.realtime.events import relay_events
 from chiron.realtime.router import router as realtime_router
+from chiron.rosters.admin_router import router as rosters_admin_router
 from chiron.search.router import router as search_router
 from chiron.tutor.router import router as tutor_router
 
@@ -46,7 +46,6 @@ ROUTERS = [
     tutor_router,
 ]
 ADMIN_ROUTERS = [
-    accounts_admin_router,
     assessments_admin_router,
     auth_admin_router,
     courses_admin_router,
@@ -54,6 +53,7 @@ ADMIN_ROUTERS = [
     labs_admin_router,
     lessons_admin_router,
     media_admin_router,
+    rosters_admin_router,
 ]
 
 

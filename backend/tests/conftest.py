@@ -12,6 +12,7 @@ from sqlalchemy import NullPool, create_engine, make_url, text
 
 from chiron.auth.api_keys import issue_api_key
 from chiron.auth.tokens import encode_access_token
+from chiron.core.clock import get_current_time
 from chiron.core.database import get_engine, open_system_transaction
 from chiron.core.settings import Settings, get_settings
 from chiron.core.tasks import celery_app
@@ -93,6 +94,11 @@ def override_settings(monkeypatch):
             monkeypatch.setattr(get_settings(), name, value)
 
     return set_values
+
+
+@pytest.fixture
+def advance_clock(time_machine):
+    return lambda duration: time_machine.move_to(get_current_time() + duration)
 
 
 @pytest.fixture

@@ -14,6 +14,7 @@ from chiron.auth.schemas import AuthorizationRequest
 from chiron.core.database import get_record, open_system_transaction
 from chiron.core.errors import ApiError
 from chiron.core.settings import get_settings
+from chiron.core.text import parse_locale
 
 logger = logging.getLogger(__name__)
 router = APIRouter(default_response_class=HTMLResponse)
@@ -72,6 +73,7 @@ async def finish_login(request: Request) -> Response:
         claims = await oidc.fetch_claims(request, provider=provider)
         async with open_system_transaction() as session:
             user = await identity.identify_student(session, provider=provider, claims=claims)
+            user.device_locale = parse_locale(authorization.ui_locales)
             code = service.issue_login_code(session, user_id=user.id, authorization=authorization)
     except ApiError as error:
         return refuse_login(authorization, error)

@@ -6,7 +6,7 @@ from typing import Any
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from chiron.accounts.models import Institution, User
+from chiron.accounts.models import NOT_DELETED, Institution, User
 from chiron.accounts.student import InstitutionUnknownError
 from chiron.auth.models import IdentityProvider
 from chiron.core.database import get_record
@@ -45,13 +45,11 @@ async def identify_student(
     if not institution.is_active:
         raise InstitutionUnknownError(f"Institution {institution.id} is deactivated.")
     user = await session.scalar(
-        select(User).filter_by(institution_id=institution.id, auth_subject=claims["sub"])
+        select(User)
+        .filter_by(institution_id=institution.id, auth_subject=claims["sub"])
+        .where(NOT_DELETED)
     )
-    if user is None:
-        user = await bind_invited_user(session, provider=provider, claims=claims)
-    if user.deletion_requested_at is not None:
-        raise AccountUnavailableError(f"User {user.id} requested deletion.")
-    return user
+    return user or await bind_invited_user(session, provider=provider, claims=claims)
 
 
 async def bind_invited_user(
@@ -67,10 +65,13 @@ async def bind_invited_user(
     user = await session.scalar(
         select(User)
         .filter_by(institution_id=provider.institution_id, email=email.strip().lower())
+        .where(NOT_DELETED)
         .with_for_update()
     )
     if user is None:
-        raise AccountUnavailableError(f"The email of subject {subject!r} is on no roster.")
+        raise AccountUnavailableError(
+            f"Subject {subject!r} is on no roster, or deleted their account."
+        )
     if user.auth_subject not in (None, subject):
         raise AccountUnavailableError(
             f"User {user.id} is bound to a subject other than {subject!r}."

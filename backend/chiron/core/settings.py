@@ -1,7 +1,8 @@
 from functools import cache
 from pathlib import Path
+from typing import Annotated
 
-from pydantic import Field, SecretStr
+from pydantic import AnyUrl, Field, SecretStr, UrlConstraints
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -40,7 +41,9 @@ class Settings(DatabaseSettings):
     retrieval_min_similarity: float = Field(default=0.75, ge=0, le=1)
     questions_per_hour: int = Field(default=30, ge=1)
 
-    smtp_url: SecretStr
+    smtp_url: Annotated[
+        AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)
+    ]
     mail_from: str
 
 

@@ -59,14 +59,28 @@ def create_tables() -> None:
         sa.Column("display_name", sa.Text(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("locale", sa.Text()),
+        sa.Column("device_locale", sa.Text()),
         sa.Column("explain_style", sa.Text(), nullable=False),
         sa.Column("reminders_enabled", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deletion_requested_at", sa.DateTime(timezone=True)),
         sa.ForeignKeyConstraint(["institution_id"], ["institutions.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id"),
-        sa.UniqueConstraint("institution_id", "auth_subject"),
-        sa.UniqueConstraint("institution_id", "email"),
+    )
+    for column in ("auth_subject", "email"):
+        op.create_index(
+            f"ix_users_institution_id_{column}",
+            "users",
+            ["institution_id", column],
+            unique=True,
+            postgresql_where=sa.text("deletion_requested_at IS NULL"),
+        )
+    op.create_table(
+        "deleted_accounts",
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["institution_id"], ["institutions.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("institution_id", "email_hash"),
     )
     op.create_table(
         "identity_providers",
@@ -126,6 +140,10 @@ def create_policies() -> None:
     )
     grant_rows(STUDENT, "SELECT", "institutions", "id = (SELECT institution_id FROM users)")
     grant_rows(STUDENT, "SELECT, DELETE", "sign_ins", OWN_USER)
+    grant_rows(
+        STUDENT, "INSERT", "deleted_accounts", "institution_id = (SELECT id FROM institutions)"
+    )
+    grant_rows(ADMIN, "SELECT, DELETE", "deleted_accounts", OWN_INSTITUTION)
     grant_rows(ADMIN, "SELECT, INSERT, UPDATE (display_name)", "users", OWN_INSTITUTION)
     grant_rows(ADMIN, "SELECT", "institutions", "id = current_institution_id()")
     grant_rows(ADMIN, "SELECT, UPDATE (key_hash)", "api_keys", OWN_INSTITUTION)
