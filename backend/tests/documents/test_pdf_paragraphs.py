@@ -41,6 +41,12 @@ def test_headings_and_list_items_keep_their_own_lines(extract_pdf, runs):
     assert page.splitlines() == [run.content for run in runs]
 
 
+def test_value_that_wraps_with_its_unit_is_joined(extract_pdf):
+    lines = [FULL_LINE, "halved when the blood pressure has dropped below", "100/60 mmHg."]
+
+    assert extract_pdf(build_pdf(stack_lines(lines))) == [" ".join(lines)]
+
+
 def test_table_rows_keep_their_own_lines(extract_pdf):
     second_y = BODY_Y + LINE_HEIGHT
     first_row = [Text("Adult"), Text("60", x=400)]

@@ -13,6 +13,8 @@ DEFAULT_LINE_SPACING = 1.4
 MAX_PROSE_CHARACTER_WIDTH = 0.7
 MIN_COLUMN_WIDTH = 16
 
+WRAP_TOLERANCE_CHARACTER_COUNT = 4
+
 LIST_MARKER_PATTERN = re.compile(r"[•◦▪■●○‣►➢✓]|(?:[-–*]|\(?(?:\d{1,2}|[a-zα-ω])[.)])\s")
 WORD_BREAK_PATTERN = re.compile(rf"(?<=[^\W\d_]){SOFT_HYPHEN}(?=[a-zά-ώ])")
 OPEN_COMPOUND_PATTERN = re.compile(rf"\S[-–/{SOFT_HYPHEN}]")
@@ -79,8 +81,8 @@ def _is_wrapped(line: Line, next_line: Line, column_right: float, max_spacing: f
     if line.baseline - next_line.baseline > max_spacing:
         return False
 
-    first_word = next_line.text.split()[0]
-    if first_word[0].islower() and first_word.islower():
+    next_words = next_line.text.split()
+    if next_line.text[0].islower() and next_words[0].islower():
         # Two short, aligned lines are list items whose bullets are drawn as shapes.
         column_middle = (line.left + column_right) / 2
         is_aligned = abs(line.left - next_line.left) < 1
@@ -88,10 +90,13 @@ def _is_wrapped(line: Line, next_line: Line, column_right: float, max_spacing: f
         return not is_list and not line.text.endswith(":")
 
     # Before a capital or a digit, only a full line of prose in the same font has wrapped.
+    # A number and its unit wrap together.
+    wrapped_text = " ".join(next_words[: 2 if next_line.text[0].isdigit() else 1])
     width = line.right - line.left
     character_width = width / len(line.text)
     return (
-        line.right + (len(first_word) + 4) * character_width > column_right
+        line.right + (len(wrapped_text) + WRAP_TOLERANCE_CHARACTER_COUNT) * character_width
+        > column_right
         and width >= MIN_COLUMN_WIDTH * line.size
         and character_width <= MAX_PROSE_CHARACTER_WIDTH * line.size
         and not set(line.font_names).isdisjoint(next_line.font_names)

@@ -1,7 +1,8 @@
 """Removes running headers, footers and page numbers.
 
 A running line is small, lies in the top or bottom margin apart from the body, and either repeats
-on nearby pages or counts the pages. Slide titles and repeated table headers fail the first tests.
+on nearby pages or counts the pages. A slide title is too large to qualify, and a repeated table
+header is too near its rows.
 """
 
 import re
