@@ -1,4 +1,4 @@
-import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { getDocument, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
 // Importing the worker module makes pdf.js run it in this thread, with no separate script to serve.
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
@@ -16,7 +16,7 @@ function usePdfDocument({ uri, onLoad, onError }) {
   const handleError = useEffectEvent((error) => onError?.(error));
 
   useEffect(() => {
-    const loadingTask = getDocument({ url: uri });
+    const loadingTask = getDocument({ url: uri, verbosity: VerbosityLevel.ERRORS });
 
     async function loadDocument() {
       const pdf = await loadingTask.promise;

@@ -2,7 +2,7 @@ import httpClient from './httpClient';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-/** @returns {Promise<Schemas['CourseSummary'][]>} */
+/** @returns {Promise<Schemas['CourseResponse'][]>} */
 export function fetchCourses() {
   return httpClient.get('/courses');
 }

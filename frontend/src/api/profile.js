@@ -4,19 +4,20 @@ import httpClient from './httpClient';
 
 const EXPORT_TIMEOUT_MS = 60_000;
 
-/** @returns {Promise<Schemas['Profile']>} */
+/** @returns {Promise<Schemas['ProfileResponse']>} */
 export function fetchProfile() {
   return httpClient.get('/me');
 }
 
 /**
  * @param {Schemas['ProfileUpdate']} patch
- * @returns {Promise<Schemas['Profile']>}
+ * @returns {Promise<Schemas['ProfileResponse']>}
  */
 export function patchProfile(patch) {
   return httpClient.patch('/me', patch);
 }
 
+/** @returns {Promise<Schemas['DataExportResponse']>} */
 export function fetchDataExport() {
   return httpClient.get('/me/export', { timeout: EXPORT_TIMEOUT_MS });
 }

@@ -78,11 +78,14 @@ export function useAccountLanguageSync() {
 
 export function useExportData() {
   const { shareSheet } = useServices();
+  const { signal } = useStudentSession();
   return useMutation({
     mutationFn: async () => {
       const json = JSON.stringify(await fetchDataExport(), null, 2);
       const fileName = `chiron-data-${lightFormat(new Date(), 'yyyy-MM-dd')}.json`;
-      await shareSheet.shareJsonFile({ fileName, json });
+      if (!signal.aborted) {
+        await shareSheet.shareJsonFile({ fileName, json });
+      }
     },
   });
 }

@@ -117,6 +117,21 @@ describe('useExportData', () => {
       json: '{\n  "name": "Ελένη"\n}',
     });
   });
+
+  it('does not share an export that arrives after sign-out', async () => {
+    const respond = server.stubPending('GET /me/export');
+    const { result, services } = await renderHookWithProviders(() => ({
+      exportData: useExportData().mutate,
+      signOut: useSession().signOut,
+    }));
+    result.current.exportData();
+    await waitFor(() => expect(server.getRequests('GET /me/export')).toHaveLength(1));
+
+    await act(() => result.current.signOut());
+    await respond({});
+
+    expect(services.shareSheet.shareJsonFile).not.toHaveBeenCalled();
+  });
 });
 
 describe('useDeleteAccount', () => {

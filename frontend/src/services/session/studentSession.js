@@ -42,6 +42,7 @@ export async function openStudentSession({ tokens, services, signal, onRejected 
   return {
     studentId,
     tokenLocale,
+    signal,
     tokenManager,
     queryClient,
     storage,
