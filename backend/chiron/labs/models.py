@@ -7,7 +7,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from chiron.core.models import Base, PrimaryKey, map_parent_key
 
-LabStatus = Literal["published", "hidden"]
+# "withdrawn" is a published lab that the provider's feed no longer holds. A hidden lab stays
+# "hidden", so each returns to its former status when the provider offers it again.
+LabStatus = Literal["published", "hidden", "withdrawn"]
 
 
 class LabProvider(Base):
@@ -17,6 +19,8 @@ class LabProvider(Base):
     feed_url: Mapped[str]
     api_key: Mapped[str | None]
     next_sync_at: Mapped[datetime]
+    # Set while a sync runs. It expires, so that a killed worker does not block later syncs.
+    sync_lease_expires_at: Mapped[datetime | None]
     last_sync_result: Mapped[dict[str, Any] | None]
 
 
@@ -30,7 +34,24 @@ class CatalogueLab(Base):
     institution_id: Mapped[UUID] = map_parent_key("institutions")
     external_id: Mapped[str]
     title: Mapped[str]
+    # Incremented when the briefing changes, so that the app refetches only changed briefings.
+    briefing_version: Mapped[int] = mapped_column(default=0, server_default="0")
     withdrawn_at: Mapped[datetime | None]
+
+
+class CatalogueImage(Base):
+    """A stored image of the provider, with the URL and ETag under which it was last served."""
+
+    __tablename__ = "catalogue_images"
+    __table_args__ = (UniqueConstraint("institution_id", "sha256"),)
+
+    media_key: Mapped[str] = mapped_column(
+        ForeignKey("media_files.key", ondelete="CASCADE"), primary_key=True
+    )
+    institution_id: Mapped[UUID] = map_parent_key("institutions")
+    sha256: Mapped[str]
+    url: Mapped[str]
+    etag: Mapped[str | None]
 
 
 class BriefingItem(Base):
@@ -66,3 +87,5 @@ class LabCompletion(Base):
     lab_id: Mapped[UUID] = map_parent_key("labs", primary_key=True)
     briefing_viewed_at: Mapped[datetime | None]
     completed_at: Mapped[datetime | None]
+    # When the student last completed the lab or undid that. Older writes are ignored.
+    completion_changed_at: Mapped[datetime | None]

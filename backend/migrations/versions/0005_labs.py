@@ -31,6 +31,7 @@ def create_tables() -> None:
         sa.Column("feed_url", sa.Text(), nullable=False),
         sa.Column("api_key", sa.Text()),
         sa.Column("next_sync_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sync_lease_expires_at", sa.DateTime(timezone=True)),
         sa.Column("last_sync_result", postgresql.JSONB()),
         sa.ForeignKeyConstraint(["institution_id"], ["institutions.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("institution_id"),
@@ -41,10 +42,23 @@ def create_tables() -> None:
         sa.Column("institution_id", sa.Uuid(), nullable=False),
         sa.Column("external_id", sa.Text(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("briefing_version", sa.Integer(), nullable=False, server_default="0"),
         sa.Column("withdrawn_at", sa.DateTime(timezone=True)),
         sa.ForeignKeyConstraint(["institution_id"], ["institutions.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("institution_id", "external_id"),
+    )
+    op.create_table(
+        "catalogue_images",
+        sa.Column("media_key", sa.Text(), nullable=False),
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column("sha256", sa.Text(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("etag", sa.Text()),
+        sa.ForeignKeyConstraint(["institution_id"], ["institutions.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["media_key"], ["media_files.key"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("media_key"),
+        sa.UniqueConstraint("institution_id", "sha256"),
     )
     op.create_table(
         "briefing_items",
@@ -81,6 +95,7 @@ def create_tables() -> None:
         sa.Column("lab_id", sa.Uuid(), nullable=False),
         sa.Column("briefing_viewed_at", sa.DateTime(timezone=True)),
         sa.Column("completed_at", sa.DateTime(timezone=True)),
+        sa.Column("completion_changed_at", sa.DateTime(timezone=True)),
         sa.ForeignKeyConstraint(["lab_id"], ["labs.id"], ondelete="CASCADE"),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("user_id", "lab_id"),
@@ -89,6 +104,9 @@ def create_tables() -> None:
 
 def create_policies() -> None:
     grant_rows(STUDENT, "SELECT", "labs", f"{VISIBLE_COURSE} AND status = 'published'")
+    grant_rows(
+        STUDENT, "SELECT", "catalogue_labs", "id = ANY(ARRAY(SELECT catalogue_lab_id FROM labs))"
+    )
     grant_rows(
         STUDENT,
         "SELECT",
