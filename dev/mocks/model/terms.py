@@ -1,10 +1,11 @@
 """Reduces Greek and English text to the stems of its content words."""
 
 import re
-import unicodedata
 from functools import lru_cache
 
 import snowballstemmer
+
+from chiron.core.text import normalize_text as fold_text
 
 ENGLISH_STOP_WORDS = """
     a about after again all also am an and any are as at be because been before being between both
@@ -29,14 +30,6 @@ GREEK_STOP_WORDS = """
 WORD_PATTERN = re.compile(r"[^\W_⁰¹²³⁴⁵⁶⁷⁸⁹]+")
 SUBSCRIPT_DIGITS = str.maketrans("₀₁₂₃₄₅₆₇₈₉", "0123456789")
 GREEK_LETTER_PATTERN = re.compile(r"[α-ω]")
-
-
-def fold_text(text: str) -> str:
-    """Remove case and accents, the Greek tonos and final sigma included."""
-    decomposed = unicodedata.normalize("NFD", text)
-    return "".join(char for char in decomposed if not unicodedata.combining(char)).casefold()
-
-
 STOP_WORDS = frozenset(fold_text(ENGLISH_STOP_WORDS + GREEK_STOP_WORDS).split())
 
 

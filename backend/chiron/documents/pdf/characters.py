@@ -43,7 +43,7 @@ def restore_characters(text: str, reader: GlyphReader) -> list[str]:
     return characters
 
 
-def normalize_text(text: str) -> str:
+def normalize_line(text: str) -> str:
     """Return `text` in NFC with single spaces. NFKC would turn "10⁹/L" into "109/L"."""
     text = text.encode("utf-16", "surrogatepass").decode("utf-16", "replace")
     text = PRIVATE_BULLET_PATTERN.sub("•", text).translate(CANONICAL_CHARACTERS)

@@ -8,7 +8,7 @@ from itertools import pairwise
 
 import pypdfium2 as pdfium
 
-from chiron.documents.pdf.characters import LINE_END_HYPHENS, normalize_text, restore_characters
+from chiron.documents.pdf.characters import LINE_END_HYPHENS, normalize_line, restore_characters
 from chiron.documents.pdf.glyphs import GlyphReader
 
 FRAGMENT_PATTERN = re.compile(rf"\S[^\r\n{LINE_END_HYPHENS}]*[{LINE_END_HYPHENS}]?")
@@ -89,7 +89,7 @@ def _build_line(text: str, characters: list[str], span: range, reader: GlyphRead
     sample_index = text.index(longest_word, span.start) + len(longest_word) - 1
     sample = reader.get_glyph(sample_index)
     return Line(
-        text=normalize_text("".join(characters[span.start : span.stop])),
+        text=normalize_line("".join(characters[span.start : span.stop])),
         left=reader.get_glyph(span[0]).left,
         right=reader.get_glyph(span[-1]).right,
         baseline=sample.baseline,
