@@ -8,9 +8,10 @@ import HighlightTarget from './HighlightTarget';
 import InlineText from './InlineText';
 
 const CELL_PADDING = 10;
-const CHARACTER_WIDTH = 8;
-const MIN_COLUMN_LENGTH = 6;
-const WRAP_LENGTH = 20;
+// Sized for semibold Greek, the widest text that a cell holds.
+const CHARACTER_WIDTH = 9;
+const MIN_COLUMN_LENGTH = 5;
+const WRAP_LENGTH = 15;
 
 /** Rows lay out independently, so columns align only with explicit widths, estimated from text. */
 function estimateColumnWidth(cells, fontScale) {

@@ -1,4 +1,5 @@
 import { LETTER, SUPERSCRIPT_DIGITS } from './characterClasses';
+import { replaceTypographicHtml } from './replaceTypographicHtml';
 
 /**
  * @typedef {object} Span A run of text with one style, or a citation marker.
@@ -9,9 +10,8 @@ import { LETTER, SUPERSCRIPT_DIGITS } from './characterClasses';
  * @property {boolean} [isCode]
  */
 
-const CITATION_MARKER = / ?\[(\d+(?:, ?\d+)*)\]/g;
-// A table cell has no other syntax for a line break.
-const LINE_BREAK_TAG = /<br ?\/?>/gi;
+// A run such as "[1]", "[1, 2]" or "[1][2]", and the punctuation after it.
+const CITATION_MARKERS = / ?\[\d+(?:(?:, ?|\],? ?\[)\d+)*\]([.,;:!?](?=\s|$))?/g;
 const SPACE_IN_QUANTITY = new RegExp(
   String.raw`(?<=[\d${SUPERSCRIPT_DIGITS}½¼¾]) (?=${LETTER}|[%°×])|(?<=[×<>≤≥]) (?=\d)`,
   'g',
@@ -23,12 +23,14 @@ export const NO_BREAK_SPACE = '\u00A0';
 function splitAtCitations(text, style, citationCount) {
   const spans = [];
   let startIndex = 0;
-  for (const match of text.matchAll(CITATION_MARKER)) {
-    const numbers = match[1].split(',').map(Number);
+  for (const match of text.matchAll(CITATION_MARKERS)) {
+    const [markers, punctuation = ''] = match;
+    const numbers = markers.match(/\d+/g).map(Number);
     if (numbers.some((number) => number < 1 || number > citationCount)) continue;
-    spans.push({ ...style, text: text.slice(startIndex, match.index) });
+    // Punctuation moves before the badges, after which it could wrap onto a line of its own.
+    spans.push({ ...style, text: text.slice(startIndex, match.index) + punctuation });
     spans.push(...numbers.map((number) => ({ text: '', citationIndex: number - 1 })));
-    startIndex = match.index + match[0].length;
+    startIndex = match.index + markers.length;
   }
   spans.push({ ...style, text: text.slice(startIndex) });
   return spans.filter((span) => span.text !== '' || isCitation(span));
@@ -56,7 +58,7 @@ export function createSpans(tokens, citationCount, style = {}) {
       case 'checkbox':
         return [];
       default:
-        return splitAtCitations(token.text.replace(LINE_BREAK_TAG, '\n'), style, citationCount);
+        return splitAtCitations(replaceTypographicHtml(token.text), style, citationCount);
     }
   });
 }

@@ -7,6 +7,7 @@ import {
   expandDilutions,
   expandDosingIntervals,
   expandPowers,
+  markDivisions,
   removeThousandsSeparators,
 } from './numberRules';
 import { compilePattern, joinAlternatives, TOKEN_END, TOKEN_START, UNIT_SYMBOL } from './patterns';
@@ -66,6 +67,7 @@ const RULES = [
   expandBloodPressures,
   expandDashes,
   expandRates,
+  markDivisions,
   expandUnitsAfterAmounts,
   expandUnitsWithoutAmounts,
   expandPowers,

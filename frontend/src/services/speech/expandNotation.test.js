@@ -24,7 +24,7 @@ describe('English', () => {
     ['38°C', '38 degrees Celsius'],
     ['0.9% NaCl', '0 point 9 percent NaCl'],
     ['a 5-mL syringe', 'a 5 millilitre syringe'],
-    ['½ L', '½ litres'],
+    ['½ L', '½ litre'],
     ['the dose in mg per kg', 'the dose in milligrams per kilogram'],
   ])('reads the unit in "%s"', expectEnglish);
 
@@ -50,6 +50,7 @@ describe('English', () => {
     ['1.5 g', '1 point 5 grams'],
     ['0.1 mg', '0 point 1 milligrams'],
     ['.5 mg', '0 point 5 milligrams'],
+    ['0.5 3 times a day', '0 point 5, 3 times a day'],
     ['5,000 IU', '5000 international units'],
     ['1,200,000 IU', '1200000 international units'],
     ['10\u202F000 IU', '10000 international units'],
@@ -63,6 +64,8 @@ describe('English', () => {
     ['94%–98%', '94 percent to 98 percent'],
     ['500 mg-1 g', '500 milligrams to 1 gram'],
     ['3.5–5.0 mmol/L', '3 point 5 to 5 point 0 millimoles per litre'],
+    ['30°–45°', '30 degrees to 45 degrees'],
+    ['2 g/day–4 g/day', '2 grams per day to 4 grams per day'],
     ['q4-6h', 'every 4 to 6 hours'],
     ['-5', 'minus 5'],
     ['store at −20 °C', 'store at minus 20 degrees Celsius'],
@@ -150,6 +153,7 @@ describe.each(['en', 'el'])('notation outside the %s table', (language) => {
     '1/2',
     '30:2',
     '10:00',
+    'Day 1: 1000 steps',
     '2027-01-08',
     '12.03.2027',
     '12/03/2027',

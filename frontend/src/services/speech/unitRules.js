@@ -20,10 +20,11 @@ const NUMERATOR = String.raw`[\d${SUPERSCRIPT_DIGITS}]|[\d/] ?${LETTER}{2,}|${UN
 const RATE_PER_WORD = compilePattern`/(?<=(?:${NUMERATOR}) ?/) ?(${DENOMINATOR_WORD})${TOKEN_END}`;
 const RATE_PER_UNIT = compilePattern`/(?<=(?:${NUMERATOR}|${LETTER}{3}) ?/) ?(${UNIT})`;
 // The same unit on both sides, as in "875 mg/125 mg", is a combination and not a rate.
-const RATE_PER_QUANTITY = compilePattern`(${UNIT}) ?/ ?(?=${NUMBER} ?(?!\1${TOKEN_END})${UNIT})`;
+const RATE_PER_QUANTITY = compilePattern`(${UNIT}|(?<=\d )${LETTER}+) ?/ ?(?=${NUMBER} ?(?!\1${TOKEN_END})${UNIT})`;
 // "1990s" and "2 L-dopa tablets" contain no unit.
 const UNIT_AFTER_AMOUNT = compilePattern`${TOKEN_START}(${AMOUNT})(?!s${TOKEN_END})([ -]?)(?!${LETTER}-${LETTER})(${UNIT})`;
-const UNIT_WITHOUT_AMOUNT = compilePattern`(?<![\d'’])${UNIT}`;
+// Captures the words on either side without consuming them.
+const UNIT_WITHOUT_AMOUNT = compilePattern`(?<![\d'’])(?=${UNIT})(?<=(${LETTER}*) *)${UNIT}(?= *(${LETTER}*))`;
 
 function getUnitName(symbol, isSingular, { units }) {
   const [singular, plural] = units[UNIT_ALIASES[symbol] ?? symbol];
@@ -44,19 +45,14 @@ export function expandRates(text, notation) {
 export function expandUnitsAfterAmounts(text, notation) {
   return text.replace(UNIT_AFTER_AMOUNT, (match, amount, separator, symbol) => {
     // A hyphen makes the quantity an adjective: "a 5-mL syringe".
-    const isSingular = amount === '1' || separator === '-';
+    const isSingular = /^[1½¼]$/.test(amount) || separator === '-';
     return `${amount} ${getUnitName(symbol, isSingular, notation)}`;
   });
 }
 
 /** Covers "the dose in mg", "per kg" and a column heading such as "Flow (L/min)". */
 export function expandUnitsWithoutAmounts(text, notation) {
-  return text.replace(UNIT_WITHOUT_AMOUNT, (symbol, index) => {
-    const previousWord = text.slice(0, index).trimEnd().split(' ').at(-1);
-    const [nextWord] = text
-      .slice(index + symbol.length)
-      .trimStart()
-      .split(' ');
+  return text.replace(UNIT_WITHOUT_AMOUNT, (symbol, previousWord, nextWord) => {
     const isInRate = [previousWord, nextWord].includes(notation.words.rate);
     if (AMBIGUOUS_SYMBOLS.includes(symbol) && !isInRate) return symbol;
     return getUnitName(

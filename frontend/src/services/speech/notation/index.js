@@ -13,6 +13,7 @@ export const UNIT_ALIASES = {
   ml: 'mL',
   dl: 'dL',
   l: 'L',
+  lt: 'L',
   μmol: 'umol',
   meq: 'mEq',
   iu: 'IU',
@@ -28,7 +29,7 @@ export const UNIT_ALIASES = {
 };
 
 /** Symbols with another meaning unless a number or a rate accompanies them: "L" is also "left". */
-export const AMBIGUOUS_SYMBOLS = ['g', 'L', 'l', 'U', 'h', 's', 'ms', 'sec', 'min', 'm2'];
+export const AMBIGUOUS_SYMBOLS = ['g', 'L', 'l', 'lt', 'U', 'h', 's', 'ms', 'sec', 'min', 'm2'];
 
 /** Read letter by letter in both languages. An engine may otherwise read "IV" as "four". */
 export const INITIALISMS = ['SpO2', 'SaO2', 'PaO2', 'PaCO2', 'FiO2', 'IV', 'IM'];
