@@ -85,6 +85,7 @@ export const server = {
     server.stub('GET /me', profile);
     server.stub('PATCH /me', ({ body }) => Object.assign(profile, body));
     server.stub('GET /courses', []);
+    server.stub('GET /labs', []);
     server.stub('GET /health/live', {});
     server.stub('POST /auth/token', () => buildTokenResponse());
     server.stub('POST /auth/refresh', () => buildTokenResponse());

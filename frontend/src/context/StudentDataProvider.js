@@ -1,5 +1,6 @@
 import { Fragment } from 'react';
 
+import { useBriefingPrefetch, useLiveLabUpdates } from '../hooks/labSync';
 import { useAccountLanguageSync } from '../hooks/profile';
 import { useRefusedWriteMessages } from '../hooks/writeQueue';
 import { useSession } from './SessionProvider';
@@ -8,6 +9,8 @@ import { useSession } from './SessionProvider';
 function StudentEffects() {
   useAccountLanguageSync();
   useRefusedWriteMessages();
+  useBriefingPrefetch();
+  useLiveLabUpdates();
   return null;
 }
 

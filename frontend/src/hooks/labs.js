@@ -61,8 +61,8 @@ export function getBriefingQueryOptions(labId) {
   return queryOptions({ queryKey: labKeys.briefing(labId), queryFn: () => fetchBriefing(labId) });
 }
 
-export function useBriefing(labId) {
-  return useQuery(getBriefingQueryOptions(labId));
+export function useBriefing(lab) {
+  return useQuery({ ...getBriefingQueryOptions(lab.id), enabled: lab.briefingItemCount > 0 });
 }
 
 /** Returns a stable function that takes `{labId}`, offline too. */

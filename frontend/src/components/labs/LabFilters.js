@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { STATUS_FILTERS } from '../../services/labs/labGroups';
+import { createThemedStyles, getCourseAppearance } from '../../styles';
+import Chip from '../ui/Chip';
+import ChipRow from '../ui/ChipRow';
+import OptionSheet from '../ui/OptionSheet';
+
+/** `filter` is `{status, courseId}`. `onChange` receives the field that changed. */
+export default function LabFilters({ filter, courses, onChange }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const selectedCourse = courses.find((course) => course.id === filter.courseId);
+  const courseOptions = [{ id: null, title: t('common.allCourses') }, ...courses].map((course) => ({
+    value: course.id,
+    label: course.title,
+    ...getCourseAppearance(course.id),
+  }));
+
+  return (
+    <>
+      <ChipRow
+        label={t('labs.filters.label')}
+        options={STATUS_FILTERS.map((value) => ({ value, label: t(`labs.filters.${value}`) }))}
+        value={filter.status}
+        onChange={(status) => onChange({ status })}
+        style={styles.row}
+      >
+        <Chip
+          label={selectedCourse?.title ?? t('labs.filters.course')}
+          aria-label={selectedCourse && t('labs.filters.selectedCourse', selectedCourse)}
+          variant={selectedCourse ? 'tonal' : 'outlined'}
+          trailingIcon="chevron-down"
+          numberOfLines={1}
+          onPress={() => setIsSheetVisible(true)}
+          style={styles.courseChip}
+        />
+      </ChipRow>
+      <OptionSheet
+        visible={isSheetVisible}
+        title={t('labs.filters.courseSheetTitle')}
+        options={courseOptions}
+        value={filter.courseId}
+        onSelect={(courseId) => onChange({ courseId })}
+        onDismiss={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  row: { marginTop: theme.spacing.xs },
+  courseChip: { maxWidth: 220 },
+}));
