@@ -3,9 +3,10 @@ from typing import Any, Literal
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from chiron.accounts.models import ExplainStyle
+from chiron.core.clock import get_current_time
 from chiron.core.models import Base, CreationTime, PrimaryKey, map_parent_key
 
 MessageRole = Literal["user", "assistant"]
@@ -40,14 +41,26 @@ class Message(Base):
     text: Mapped[str]
     normalized_text: Mapped[str]
     style: Mapped[ExplainStyle]
-    # The slide, lab or assessment question that was attached, as the app displays it.
+    # A MessageContext: the item attached to a question, or the item that an answer is based on.
     context: Mapped[dict[str, Any] | None]
+    # The assessments whose answer keys the turn may quote. A row policy hides it during a retake.
+    assessment_ids: Mapped[list[UUID]] = mapped_column(default=list, server_default="{}")
     grounded: Mapped[bool] = mapped_column(default=False)
     unverified_values: Mapped[list[str]] = mapped_column(default=list)
     finish_reason: Mapped[FinishReason | None]
     stop_requested: Mapped[bool] = mapped_column(default=False)
     helpful: Mapped[bool | None]
+    # A generation owns a pending answer until this time. A retry takes a new lease.
+    lease_expires_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
+
+    citations: Mapped[list["Citation"]] = relationship(lazy="raise", order_by="Citation.number")
+
+    @property
+    def effective_status(self) -> MessageStatus:
+        """A pending answer whose lease has expired lost its process, and reads as failed."""
+        is_leased = self.lease_expires_at is not None and self.lease_expires_at > get_current_time()
+        return "failed" if self.status == "sending" and not is_leased else self.status
 
 
 class Citation(Base):
@@ -73,3 +86,5 @@ class QuestionUsage(Base):
     answer_id: Mapped[UUID] = mapped_column(primary_key=True)
     user_id: Mapped[UUID] = map_parent_key("users")
     asked_at: Mapped[datetime]
+    # The answer's lease while it is pending, so that a killed generation stops counting.
+    expires_at: Mapped[datetime]

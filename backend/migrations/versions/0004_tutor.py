@@ -48,11 +48,15 @@ def create_tables() -> None:
         sa.Column("normalized_text", sa.Text(), nullable=False),
         sa.Column("style", sa.Text(), nullable=False),
         sa.Column("context", postgresql.JSONB()),
+        sa.Column(
+            "assessment_ids", postgresql.ARRAY(sa.Uuid()), nullable=False, server_default="{}"
+        ),
         sa.Column("grounded", sa.Boolean(), nullable=False),
         sa.Column("unverified_values", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("finish_reason", sa.Text()),
         sa.Column("stop_requested", sa.Boolean(), nullable=False),
         sa.Column("helpful", sa.Boolean()),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True)),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["conversation_id"], ["conversations.id"], ondelete="CASCADE"),
         sa.ForeignKeyConstraint(["reply_to_id"], ["messages.id"], ondelete="CASCADE"),
@@ -81,6 +85,7 @@ def create_tables() -> None:
         sa.Column("answer_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("asked_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("answer_id"),
     )
