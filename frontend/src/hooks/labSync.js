@@ -4,6 +4,7 @@ import { useEffect, useRef } from 'react';
 import { selectLabsToPrefetch } from '../services/labs/briefingPrefetch';
 import { getBriefingQueryOptions, labKeys, useLabs } from './labs';
 import { usePrefetchMedia } from './media';
+import { invalidateProgress } from './progress';
 import { useServerEvent } from './useServerEvent';
 
 export const MAX_REFETCH_DELAY_MS = 2000;
@@ -49,7 +50,7 @@ export function useLiveLabUpdates() {
   function refetchChangedData() {
     timerRef.current = null;
     queryClient.invalidateQueries({ queryKey: labKeys.all });
-    queryClient.invalidateQueries({ queryKey: ['progress'] });
+    invalidateProgress(queryClient);
   }
 
   // Every student of the institution receives the event at once, often in a burst. The random

@@ -2,7 +2,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import { ApiError } from '../api/errors';
 import { fetchBriefing, fetchLabs, saveBriefingView, saveLabCompletion } from '../api/labs';
-import { courseKeys } from './courses';
+import { PROGRESS_QUERY_KEYS } from './progress';
 import { defineWrite, useOptimisticQuery, useQueuedWrite } from './writeQueue';
 
 export const labKeys = {
@@ -24,7 +24,7 @@ const briefingViewWrite = defineWrite({
   getOptimisticUpdates: ({ payload, createdAt }) => [
     createLabUpdate(payload.labId, { briefingViewedAt: createdAt }),
   ],
-  getInvalidatedKeys: () => [courseKeys.list, ['progress']],
+  getInvalidatedKeys: () => PROGRESS_QUERY_KEYS,
   // The student did not ask for this write, so its refusal would only confuse them.
   refusalMessageKey: null,
 });
@@ -36,7 +36,7 @@ const completionWrite = defineWrite({
   getOptimisticUpdates: ({ payload: { labId, isCompleted }, createdAt }) => [
     createLabUpdate(labId, { completedAt: isCompleted ? createdAt : null }),
   ],
-  getInvalidatedKeys: () => [courseKeys.list, ['progress']],
+  getInvalidatedKeys: () => PROGRESS_QUERY_KEYS,
   refusalMessageKey: 'labs.completionRefused',
 });
 

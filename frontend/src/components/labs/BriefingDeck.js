@@ -11,7 +11,8 @@ import DeckCard from './DeckCard';
 import DeckProgress from './DeckProgress';
 
 // The first axis on which the finger travels this far decides between a swipe and a scroll.
-const ACTIVATION_RANGE = [-10, 10];
+// It is under the 10 points at which an iOS scroll view claims the touch.
+const ACTIVATION_RANGE = [-8, 8];
 const SETTLE_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
 
 export default function BriefingDeck({ items, index, onIndexChange, onImagePress }) {
@@ -51,7 +52,7 @@ export default function BriefingDeck({ items, index, onIndexChange, onImagePress
         deckWidth={width}
         isCurrent={cardIndex === index}
       >
-        <BriefingPage item={item} onImagePress={onImagePress} />
+        <BriefingPage item={item} isCurrent={cardIndex === index} onImagePress={onImagePress} />
       </DeckCard>
     );
   }

@@ -10,8 +10,8 @@ import IconButton from '../ui/IconButton';
 export const IMAGE_ASPECT_RATIO = 1.6;
 const MAX_TAP_DISTANCE = 8;
 // The button covers little of the image, and its touch target is still 44 points.
-const BUTTON_SIZE = 32;
-const BUTTON_HIT_SLOP = 6;
+const BUTTON_SIZE = 28;
+const BUTTON_HIT_SLOP = 8;
 
 export default function BriefingImage({ item, onPress }) {
   const { t } = useTranslation();
@@ -59,5 +59,5 @@ const useStyles = createThemedStyles((theme) => ({
     aspectRatio: IMAGE_ASPECT_RATIO,
     backgroundColor: theme.colors.primaryTint,
   },
-  corner: { position: 'absolute', top: 2, right: 2, padding: BUTTON_HIT_SLOP },
+  corner: { position: 'absolute', right: 0, bottom: 0, padding: BUTTON_HIT_SLOP },
 }));

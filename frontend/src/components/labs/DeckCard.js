@@ -19,7 +19,7 @@ export default function DeckCard({
 }) {
   const styles = useStyles();
 
-  const animatedStyle = useAnimatedStyle(() => {
+  const frameStyle = useAnimatedStyle(() => {
     const position = clampPosition(deckPosition.get(), cardCount);
     const overscroll = deckPosition.get() - position;
     const depth = cardIndex - position;
@@ -33,17 +33,23 @@ export default function DeckCard({
     };
   });
 
+  // Otherwise the next card's text would show on its visible edge.
+  const contentStyle = useAnimatedStyle(() => {
+    const depth = cardIndex - clampPosition(deckPosition.get(), cardCount);
+    return { opacity: interpolate(depth, [0.4, 0.9], [1, 0], 'clamp') };
+  });
+
   return (
     <Animated.View
       aria-hidden={!isCurrent}
       style={[
         styles.frame,
         { zIndex: cardCount - cardIndex, pointerEvents: isCurrent ? 'auto' : 'none' },
-        animatedStyle,
+        frameStyle,
       ]}
     >
       <Card padded={false} style={styles.card}>
-        {children}
+        <Animated.View style={[styles.content, contentStyle]}>{children}</Animated.View>
       </Card>
     </Animated.View>
   );
@@ -58,5 +64,6 @@ const useStyles = createThemedStyles((theme) => ({
     left: theme.spacing.lg,
     transformOrigin: 'bottom',
   },
-  card: { flex: 1 },
+  card: { flex: 1, borderWidth: 1, borderColor: theme.colors.border },
+  content: { flex: 1 },
 }));

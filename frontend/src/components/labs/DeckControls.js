@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { createThemedStyles } from '../../styles';
 import Button from '../ui/Button';
 import ButtonRow from '../ui/ButtonRow';
+import IconButton from '../ui/IconButton';
 
-/** Previous and Next. On the last card, `lastCardAction` takes the place of Next. */
+/** Previous and Next. On the last card, `lastCardAction` replaces Next. */
 export default function DeckControls({ items, index, onIndexChange, lastCardAction }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrowLayout = useIsNarrowLayout();
 
   function showCard(cardIndex) {
     const { heading } = items[cardIndex];
@@ -19,39 +22,34 @@ export default function DeckControls({ items, index, onIndexChange, lastCardActi
     );
   }
 
-  const previousButton = (
-    <Button
-      variant="outlined"
-      label={t('common.previous')}
-      disabled={index === 0}
-      onPress={() => showCard(index - 1)}
-    />
-  );
+  const previousProps = {
+    variant: 'outlined',
+    label: t('common.previous'),
+    disabled: index === 0,
+    onPress: () => showCard(index - 1),
+  };
 
   if (index === items.length - 1) {
     return (
       <View style={styles.row}>
-        <View style={styles.previous}>{previousButton}</View>
+        {isNarrowLayout ? (
+          <IconButton {...previousProps} icon="chevron-back" size={50} />
+        ) : (
+          <Button {...previousProps} />
+        )}
         <View style={styles.lastCardAction}>{lastCardAction}</View>
       </View>
     );
   }
   return (
     <ButtonRow>
-      {previousButton}
+      <Button {...previousProps} />
       <Button label={t('common.next')} onPress={() => showCard(index + 1)} />
     </ButtonRow>
   );
 }
 
-// The action takes the spare width of a shared line. If it wraps, each button fills its own line.
 const useStyles = createThemedStyles((theme) => ({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: theme.spacing.md,
-    rowGap: theme.spacing.sm,
-  },
-  previous: { flexGrow: 1 },
-  lastCardAction: { flexGrow: 100, flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md },
+  lastCardAction: { flex: 1 },
 }));

@@ -35,7 +35,7 @@ export default function LabFilters({ filter, courses, onChange }) {
           trailingIcon="chevron-down"
           numberOfLines={1}
           onPress={() => setIsSheetVisible(true)}
-          style={styles.courseChip}
+          style={selectedCourse && styles.selectedCourseChip}
         />
       </ChipRow>
       <OptionSheet
@@ -52,5 +52,5 @@ export default function LabFilters({ filter, courses, onChange }) {
 
 const useStyles = createThemedStyles((theme) => ({
   row: { marginTop: theme.spacing.xs },
-  courseChip: { maxWidth: 220 },
+  selectedCourseChip: { maxWidth: 140 },
 }));

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { getLabGroup } from '../../services/labs/labGroups';
 import ListRow from '../lists/ListRow';
 import IconTile from '../ui/IconTile';
@@ -56,12 +57,15 @@ function ProgressBadge({ lab, now }) {
 
 /** `onPress` receives `lab`, so that a long list can give every row the same function. */
 function LabRow({ lab, now = new Date(), hasCourseTitle = true, onPress }) {
+  const isNarrowLayout = useIsNarrowLayout();
   const tone = TILE_TONES[getLabGroup(lab, now)];
 
   return (
     <ListRow
       title={lab.title}
       subtitle={hasCourseTitle ? lab.courseTitle : null}
+      subtitleLineCount={1}
+      hasChevron={!isNarrowLayout}
       leading={
         lab.dueAt ? (
           <DateTile date={lab.dueAt} tone={tone} />

@@ -31,7 +31,6 @@ export default function ZoomableView({ contentAspectRatio, onZoomChange, style, 
   }
 
   const pinch = Gesture.Pinch()
-    .withTestId('zoom-pinch')
     .onChange(({ scaleChange, focalX, focalY }) => {
       const zoom = { factor: scaleChange, focalPoint: { x: focalX, y: focalY } };
       transform.set(scaleTransform(transform.get(), zoom, layout));

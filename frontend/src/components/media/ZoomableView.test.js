@@ -1,0 +1,25 @@
+import { act } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { renderWithProviders } from '../../../testing';
+import ZoomableView from './ZoomableView';
+
+function doubleTap() {
+  return act(async () => fireGestureHandler(getByGestureTestId('zoom-double-tap')));
+}
+
+it('zooms in on a double tap and out on the next', async () => {
+  const handleZoomChange = jest.fn();
+  await renderWithProviders(<ZoomableView onZoomChange={handleZoomChange} />);
+
+  await doubleTap();
+  await doubleTap();
+
+  expect(handleZoomChange.mock.calls).toEqual([[true], [false]]);
+});
+
+it('leaves a drag to its parent at normal size', async () => {
+  await renderWithProviders(<ZoomableView />);
+
+  expect(getByGestureTestId('zoom-pan').config.enabled).toBe(false);
+});
