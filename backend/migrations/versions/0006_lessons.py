@@ -79,3 +79,10 @@ def create_policies() -> None:
     grant_media_files("slides", "narration_key")
     grant_rows(ADMIN, "SELECT, INSERT, UPDATE", "lessons", VISIBLE_COURSE)
     grant_rows(ADMIN, "SELECT, INSERT, UPDATE, DELETE", "slides", visible_lesson)
+    # Editing a lesson remaps saved positions. The API key cannot read whose they are.
+    grant_rows(
+        ADMIN,
+        "SELECT (lesson_id, last_slide_index), UPDATE (last_slide_index)",
+        "lesson_progress",
+        visible_lesson,
+    )
