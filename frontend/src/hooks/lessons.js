@@ -1,6 +1,6 @@
 import { fetchCourseLessons, fetchLesson, saveLessonProgress } from '../api/lessons';
 import { applySlideProgress } from '../services/lessons/lessonProgress';
-import { courseKeys } from './courses';
+import { PROGRESS_QUERY_KEYS } from './progress';
 import { defineWrite, useOptimisticQuery, useQueuedWrite } from './writeQueue';
 
 export const lessonKeys = {
@@ -22,7 +22,7 @@ const progressWrite = defineWrite({
       { queryKey: lessonKeys.list(payload.courseId), update: (list) => list.map(updateLesson) },
     ];
   },
-  getInvalidatedKeys: () => [courseKeys.list, ['progress']],
+  getInvalidatedKeys: () => PROGRESS_QUERY_KEYS,
   // A refusal means that the slide or lesson was withdrawn, which the student cannot act on.
   refusalMessageKey: null,
 });
