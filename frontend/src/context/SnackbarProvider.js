@@ -1,6 +1,7 @@
 import { createContext, useContext, useMemo, useState } from 'react';
 import { Snackbar } from 'react-native-paper';
 
+import { useVoiceOverAnnouncement } from '../hooks/useVoiceOverAnnouncement';
 import { createThemedStyles } from '../styles';
 
 const MESSAGE_DURATION_MS = 4000;
@@ -18,6 +19,7 @@ export function useSnackbar() {
 export default function SnackbarProvider({ children }) {
   const styles = useStyles();
   const [message, setMessage] = useState(null);
+  useVoiceOverAnnouncement(message?.text);
 
   const snackbar = useMemo(
     () => ({

@@ -1,14 +1,17 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles } from '../../styles';
 import Icon from '../ui/Icon';
 
+const COMPACT_WINDOW_HEIGHT = 700;
+
 export default function AppLogo() {
   const styles = useStyles();
+  const size = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? 64 : 96;
 
   return (
-    <View style={styles.logo}>
-      <Icon name="pulse" size={58} color="onPrimary" />
+    <View style={[styles.logo, { width: size, height: size, borderRadius: size * 0.27 }]}>
+      <Icon name="pulse" size={size * 0.6} color="onPrimary" />
     </View>
   );
 }
@@ -17,9 +20,6 @@ const useStyles = createThemedStyles((theme) => ({
   logo: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 96,
-    height: 96,
-    borderRadius: 26,
     backgroundColor: theme.colors.primary,
     boxShadow: theme.shadows.floating,
   },

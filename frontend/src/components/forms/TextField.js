@@ -5,7 +5,7 @@ import { TextInput } from 'react-native-paper';
 import { createThemedStyles, useAppTheme } from '../../styles';
 import AppText from '../ui/AppText';
 
-/** A labelled react-hook-form field with its validation message. `tone` colours the focused border. */
+/** A labelled react-hook-form field with its validation message. `tone` colours the border. */
 export default function TextField({
   control,
   name,
@@ -28,6 +28,7 @@ export default function TextField({
         {...inputProps}
         ref={ref}
         mode="outlined"
+        outlineColor={theme.tones[tone].color}
         aria-label={label}
         value={value}
         error={fieldState.invalid}
@@ -48,6 +49,6 @@ export default function TextField({
 
 const useStyles = createThemedStyles((theme) => ({
   field: { gap: theme.spacing.sm },
-  input: { backgroundColor: theme.colors.background },
+  input: { height: 48, backgroundColor: theme.colors.background },
   outline: { borderRadius: theme.radius.card },
 }));

@@ -63,7 +63,7 @@ export default function DeleteAccountDialog({
       />
       {!isOnline && <Notice tone="warning">{t('errors.offline')}</Notice>}
       {isOnline && error && (
-        <Notice role="alert" aria-live="polite" tone="error">
+        <Notice role="alert" tone="error">
           {getErrorMessage(error)}
         </Notice>
       )}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Avatar } from 'react-native-paper';
 
 import { createThemedStyles } from '../../styles';
@@ -13,16 +13,21 @@ import Skeleton from '../ui/Skeleton';
 import SkeletonGroup from '../ui/SkeletonGroup';
 
 const AVATAR_SIZE = 56;
+// Below this width at font scale 1, a long surname does not fit beside the avatar.
+const MIN_ROW_WINDOW_WIDTH = 340;
 
 /** Shows the states of the profile `query` inside the card, so that sign-out stays reachable. */
 export default function IdentityCard({ query }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_ROW_WINDOW_WIDTH;
+  const textAlign = isStacked ? 'center' : 'left';
   const profile = query.data;
 
   if (profile) {
     return (
-      <Card style={styles.row}>
+      <Card style={isStacked ? styles.column : styles.row}>
         <Avatar.Text
           aria-hidden
           size={AVATAR_SIZE}
@@ -30,11 +35,11 @@ export default function IdentityCard({ query }) {
           labelStyle={styles.initials}
           maxFontSizeMultiplier={1}
         />
-        <View style={styles.names}>
-          <AppText variant="heading" weight="bold">
+        <View style={!isStacked && styles.names}>
+          <AppText variant="heading" weight="bold" align={textAlign}>
             {profile.displayName}
           </AppText>
-          <AppText variant="secondary" color="muted">
+          <AppText variant="secondary" color="muted" align={textAlign}>
             {profile.institution.name}
           </AppText>
         </View>
@@ -69,6 +74,7 @@ export default function IdentityCard({ query }) {
 
 const useStyles = createThemedStyles((theme) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md },
+  column: { alignItems: 'center', gap: theme.spacing.sm },
   stack: { gap: theme.spacing.md },
   names: { flex: 1 },
   initials: {

@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { createThemedStyles, useAppTheme } from '../../styles';
 import AppText from './AppText';
@@ -13,7 +13,10 @@ const LABEL_COLORS = {
   text: 'primary',
 };
 
-/** Replaces Paper's Button, which truncates its label to one line. */
+/**
+ * Replaces Paper's Button, which truncates its label to one line. The `loading` indicator replaces
+ * the icon or, without one, covers the label, so the button keeps its width.
+ */
 export default function Button({
   label,
   variant = 'filled',
@@ -35,9 +38,20 @@ export default function Button({
       {...touchableProps}
       style={[styles.button, styles[variant], disabled && styles.disabled, style]}
     >
-      {loading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
+      {loading && (
+        <ActivityIndicator
+          aria-hidden
+          color={colors[labelColor]}
+          style={!icon && StyleSheet.absoluteFill}
+        />
+      )}
       {!loading && icon && <Icon name={icon} color={labelColor} />}
-      <AppText color={labelColor} weight="semibold" align="center" style={styles.label}>
+      <AppText
+        color={labelColor}
+        weight="semibold"
+        align="center"
+        style={[styles.label, loading && !icon && styles.hidden]}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -66,4 +80,5 @@ const useStyles = createThemedStyles((theme) => ({
   text: { minHeight: theme.minTouchSize, paddingHorizontal: theme.spacing.md },
   disabled: { opacity: theme.disabledOpacity },
   label: { flexShrink: 1 },
+  hidden: { opacity: 0 },
 }));

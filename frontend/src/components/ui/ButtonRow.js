@@ -1,19 +1,16 @@
 import { Children } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createThemedStyles } from '../../styles';
 
-const MIN_BUTTON_WIDTH = 112;
-
-/** Gives each child the same width, and stacks them when large text leaves too little room. */
+/** Puts two buttons side by side, and stacks them when their labels need more room. */
 export default function ButtonRow({ style, children }) {
-  const { fontScale } = useWindowDimensions();
   const styles = useStyles();
 
   return (
     <View style={[styles.row, style]}>
       {Children.toArray(children).map((child) => (
-        <View key={child.key} style={[styles.cell, { flexBasis: MIN_BUTTON_WIDTH * fontScale }]}>
+        <View key={child.key} style={styles.cell}>
           {child}
         </View>
       ))}
@@ -22,6 +19,11 @@ export default function ButtonRow({ style, children }) {
 }
 
 const useStyles = createThemedStyles((theme) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: theme.spacing.md },
-  cell: { flexGrow: 1, flexShrink: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: theme.spacing.md,
+    rowGap: theme.spacing.sm,
+  },
+  cell: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 }));

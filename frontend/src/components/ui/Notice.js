@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { createThemedStyles, useAppTheme } from '../../styles';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -13,20 +14,25 @@ const DEFAULT_ICONS = {
   neutral: 'information-circle-outline',
 };
 
-/** A tinted banner whose `children` are text. */
+/** A tinted banner whose `children` are text. Screen readers announce it when `role` is "alert". */
 export default function Notice({
   tone = 'primary',
   icon = DEFAULT_ICONS[tone],
+  role,
   style,
   children,
   ...accessibilityProps
 }) {
   const { color, tint } = useAppTheme().tones[tone];
   const styles = useStyles();
+  const isAlert = role === 'alert';
+  useVoiceOverAnnouncement(isAlert && typeof children === 'string' ? children : null);
 
   return (
     <View
       accessible
+      role={role}
+      aria-live={isAlert ? 'polite' : 'off'}
       {...accessibilityProps}
       style={[styles.notice, { backgroundColor: tint }, style]}
     >

@@ -22,7 +22,7 @@ const REFUSAL_ICONS = {
 const NOTICE_TONES = { cancelled: 'neutral', unreachable: 'error', expired: 'warning' };
 const BUTTONS = {
   idle: { icon: 'school-outline', labelKey: 'auth.signIn' },
-  working: { labelKey: 'auth.signingIn' },
+  working: { icon: 'school-outline', labelKey: 'auth.signingIn' },
   unreachable: { icon: 'refresh', labelKey: 'common.retry' },
 };
 
@@ -32,6 +32,7 @@ export default function SignInScreen() {
   const { language, changeLanguage } = useLanguage();
   const styles = useStyles();
   const button = BUTTONS[signInState] ?? BUTTONS.idle;
+  const noticeTone = NOTICE_TONES[signInState];
 
   if (signInState in REFUSAL_ICONS) {
     return (
@@ -62,8 +63,8 @@ export default function SignInScreen() {
         <SafetyNoticesCard />
       </ScrollView>
       <View style={styles.footer}>
-        {signInState in NOTICE_TONES && (
-          <Notice role="alert" aria-live="polite" tone={NOTICE_TONES[signInState]}>
+        {noticeTone && (
+          <Notice role="alert" tone={noticeTone}>
             {t(`auth.notices.${signInState}`)}
           </Notice>
         )}
@@ -73,9 +74,11 @@ export default function SignInScreen() {
           loading={signInState === 'working'}
           onPress={() => signIn()}
         />
-        <AppText variant="secondary" color="muted" align="center">
-          {t('auth.accountHint')}
-        </AppText>
+        {!noticeTone && (
+          <AppText variant="secondary" color="muted" align="center">
+            {t('auth.accountHint')}
+          </AppText>
+        )}
       </View>
     </SafeAreaView>
   );
