@@ -11,6 +11,7 @@ from sqlalchemy.sql.elements import KeyedColumnElement
 from chiron.accounts.models import User
 from chiron.accounts.schemas import DataExportResponse, ExportedProfile
 from chiron.assessments.models import Assessment, Attempt, AttemptAnswer, Question
+from chiron.assessments.scoring import close_overdue_attempts
 from chiron.core.clock import get_current_time
 from chiron.core.models import Base
 from chiron.courses.models import Course, Enrolment
@@ -78,6 +79,7 @@ def nest_records(
 
 
 async def export_personal_data(session: AsyncSession, *, user: User) -> DataExportResponse:
+    await close_overdue_attempts(session)
     messages = nest_records(
         await fetch_records(session, MESSAGES),
         await fetch_records(session, CITATIONS),

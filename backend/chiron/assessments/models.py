@@ -10,6 +10,8 @@ from chiron.core.models import Base, PrimaryKey, map_parent_key
 AssessmentStatus = Literal["draft", "published"]
 AttemptState = Literal["in_progress", "submitted", "auto_submitted"]
 
+IN_PROGRESS = text("state = 'in_progress'")
+
 
 class Assessment(Base):
     __tablename__ = "assessments"
@@ -22,6 +24,9 @@ class Assessment(Base):
     opens_at: Mapped[datetime | None]
     closes_at: Mapped[datetime | None]
     status: Mapped[AssessmentStatus]
+    # Totals of the questions, which a student cannot read before starting an attempt.
+    question_count: Mapped[int] = mapped_column(default=0)
+    max_score: Mapped[int] = mapped_column(default=0)
 
 
 class Question(Base):
@@ -54,8 +59,9 @@ class Attempt(Base):
             "user_id",
             "assessment_id",
             unique=True,
-            postgresql_where=text("state = 'in_progress'"),
+            postgresql_where=IN_PROGRESS,
         ),
+        Index(None, "deadline_at", postgresql_where=IN_PROGRESS),
     )
 
     id: Mapped[PrimaryKey]
@@ -65,6 +71,8 @@ class Attempt(Base):
     started_at: Mapped[datetime]
     deadline_at: Mapped[datetime | None]
     submitted_at: Mapped[datetime | None]
+    # True when the grace period ended before any submission from the app was processed.
+    is_closed_by_server: Mapped[bool] = mapped_column(default=False)
     # Of the answer set that was last saved.
     revision: Mapped[int] = mapped_column(default=0)
     score: Mapped[int | None]

@@ -33,6 +33,8 @@ def create_tables() -> None:
         sa.Column("opens_at", sa.DateTime(timezone=True)),
         sa.Column("closes_at", sa.DateTime(timezone=True)),
         sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("question_count", sa.Integer(), nullable=False),
+        sa.Column("max_score", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(["course_id"], ["courses.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id"),
     )
@@ -69,6 +71,7 @@ def create_tables() -> None:
         sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deadline_at", sa.DateTime(timezone=True)),
         sa.Column("submitted_at", sa.DateTime(timezone=True)),
+        sa.Column("is_closed_by_server", sa.Boolean(), nullable=False),
         sa.Column("revision", sa.Integer(), nullable=False),
         sa.Column("score", sa.Integer()),
         sa.Column("max_score", sa.Integer(), nullable=False),
@@ -83,6 +86,12 @@ def create_tables() -> None:
         "attempts",
         ["user_id", "assessment_id"],
         unique=True,
+        postgresql_where=sa.text("state = 'in_progress'"),
+    )
+    op.create_index(
+        "ix_attempts_deadline_at",
+        "attempts",
+        ["deadline_at"],
         postgresql_where=sa.text("state = 'in_progress'"),
     )
     op.create_table(
