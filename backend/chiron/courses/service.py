@@ -9,20 +9,22 @@ from chiron.courses.models import Course
 from chiron.courses.schemas import CourseDefinition, CourseResponse
 from chiron.progress.items import course_items
 
+SELECT_COURSES_WITH_PROGRESS = (
+    select(
+        Course.id,
+        Course.title,
+        Course.term,
+        func.count(course_items.c.completed_at).label("completed_item_count"),
+        func.count(course_items.c.id).label("total_item_count"),
+    )
+    .outerjoin(course_items, course_items.c.course_id == Course.id)
+    .group_by(Course.id)
+    .order_by(Course.normalized_title)
+)
+
 
 async def list_courses_with_progress(session: AsyncSession) -> list[CourseResponse]:
-    rows = await session.execute(
-        select(
-            Course.id,
-            Course.title,
-            Course.term,
-            func.count(course_items.c.completed_at).label("completed_item_count"),
-            func.count(course_items.c.id).label("total_item_count"),
-        )
-        .outerjoin(course_items, course_items.c.course_id == Course.id)
-        .group_by(Course.id)
-        .order_by(Course.normalized_title)
-    )
+    rows = await session.execute(SELECT_COURSES_WITH_PROGRESS)
     return [CourseResponse.model_validate(row) for row in rows]
 
 

@@ -3,6 +3,7 @@
 from sqlalchemy import DateTime, cast, func, literal, null, select, union_all
 
 from chiron.assessments.models import Assessment, Attempt
+from chiron.assessments.timing import EFFECTIVE_SUBMITTED_AT
 from chiron.labs.models import Lab, LabCompletion
 from chiron.lessons.models import Lesson, LessonProgress
 
@@ -25,7 +26,7 @@ course_items = union_all(
         Assessment.course_id,
         Assessment.title,
         Assessment.closes_at,
-        select(func.min(Attempt.submitted_at))
+        select(func.min(EFFECTIVE_SUBMITTED_AT))
         .where(Attempt.assessment_id == Assessment.id)
         .scalar_subquery(),
     ),
