@@ -3,6 +3,7 @@ import { AxiosError } from 'axios';
 
 import { isDeviceOnline } from './fakeDevice';
 import FakeWebSocket from './FakeWebSocket';
+import { buildWeek } from './progress';
 import { buildProfile, buildTokenResponse } from './students';
 
 const handlersByRoute = new Map();
@@ -85,6 +86,7 @@ export const server = {
     server.stub('GET /me', profile);
     server.stub('PATCH /me', ({ body }) => Object.assign(profile, body));
     server.stub('GET /courses', []);
+    server.stub('GET /home/week', buildWeek());
     server.stub('GET /labs', []);
     server.stub('GET /health/live', {});
     server.stub('POST /auth/token', () => buildTokenResponse());

@@ -1,3 +1,11 @@
-export const tabRoute = null;
+import CourseDetailScreen from './CourseDetailScreen';
+import CourseListScreen from './CourseListScreen';
 
-export const stackRoutes = [];
+export const tabRoute = {
+  name: 'Courses',
+  component: CourseListScreen,
+  icon: 'book',
+  labelKey: 'common.tabs.courses',
+};
+
+export const stackRoutes = [{ name: 'CourseDetail', component: CourseDetailScreen }];

@@ -1,3 +1,5 @@
+import SearchScreen from './SearchScreen';
+
 export const tabRoute = null;
 
-export const stackRoutes = [];
+export const stackRoutes = [{ name: 'Search', component: SearchScreen }];
