@@ -6,6 +6,7 @@ from sqlalchemy.orm import selectinload
 
 from chiron.core.errors import ModelUnavailableError
 from chiron.core.text import normalize_text
+from chiron.search.plain_text import convert_to_plain_text
 from chiron.tutor.dose_check.verification import find_unverified_values
 from chiron.tutor.drafting import Draft
 from chiron.tutor.markers import renumber_markers
@@ -69,7 +70,7 @@ async def _complete_answer(
 
     answer.status = "done"
     answer.text = cited_text.text
-    answer.normalized_text = normalize_text(cited_text.text)
+    answer.normalized_text = normalize_text(convert_to_plain_text(cited_text.text))
     answer.grounded = bool(cited_sources)
     answer.citations = [
         _build_citation(source, number=number, answer_text=cited_text.text)

@@ -1,13 +1,10 @@
-from datetime import timedelta
-
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from chiron.assessments.models import Assessment, Attempt
+from chiron.assessments.timing import GRACE_PERIOD
 from chiron.core.clock import get_current_time
 from chiron.core.errors import ConflictError
-
-GRACE_PERIOD = timedelta(seconds=30)
 
 
 class AttemptInProgressError(ConflictError):

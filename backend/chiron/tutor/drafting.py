@@ -3,8 +3,6 @@
 import asyncio
 from dataclasses import dataclass, field
 
-from sqlalchemy import select
-
 from chiron.core.database import open_student_transaction
 from chiron.core.errors import ModelUnavailableError
 from chiron.core.settings import get_settings
@@ -16,10 +14,10 @@ from chiron.tutor.prompt import build_prompt
 from chiron.tutor.reasoning import remove_reasoning
 from chiron.tutor.schedule import Schedule, load_schedule
 from chiron.tutor.sources import Source, retrieve_sources
+from chiron.tutor.stopping import wait_until_done_or_stopped
 from chiron.tutor.turns import Turn
 
-PROGRESS_INTERVAL_SECONDS = 0.1
-STOP_POLL_INTERVAL_SECONDS = 0.4
+PROGRESS_INTERVAL_SECONDS = 0.15
 
 
 @dataclass
@@ -42,7 +40,7 @@ async def generate_draft(turn: Turn) -> Draft:
     model_task = asyncio.create_task(_run_model(turn, draft))
     progress_task = asyncio.create_task(_publish_progress(turn, draft, model_task))
     try:
-        await _wait_until_done_or_stopped(turn, model_task)
+        await wait_until_done_or_stopped(model_task, answer_id=turn.answer_id)
     finally:
         model_task.cancel()
         await asyncio.gather(model_task, progress_task, return_exceptions=True)
@@ -78,8 +76,7 @@ async def _publish_progress(turn: Turn, draft: Draft, model_task: asyncio.Task[N
         text = renumber_markers(remove_reasoning(draft.output), valid_numbers=source_numbers).text
         if text == published_text:
             continue
-        # A retake may have begun since the last poll, and no event may then quote its answer key.
-        if turn.question.assessment_ids and await _should_stop(turn):
+        if await _is_withheld(turn):
             return
         await publish_event(
             turn.student.id,
@@ -92,18 +89,9 @@ async def _publish_progress(turn: Turn, draft: Draft, model_task: asyncio.Task[N
         await asyncio.wait([model_task], timeout=PROGRESS_INTERVAL_SECONDS)
 
 
-async def _wait_until_done_or_stopped(turn: Turn, model_task: asyncio.Task[None]) -> None:
-    while not model_task.done():
-        await asyncio.wait([model_task], timeout=STOP_POLL_INTERVAL_SECONDS)
-        if not model_task.done() and await _should_stop(turn):
-            return
-    await model_task
-
-
-async def _should_stop(turn: Turn) -> bool:
-    """Return whether the student pressed Stop, or the answer was deleted or withheld."""
+async def _is_withheld(turn: Turn) -> bool:
+    """Return whether a retake that began during the generation hides the answer."""
+    if not turn.question.assessment_ids:
+        return False
     async with open_student_transaction(turn.student.id) as session:
-        stop_requested = await session.scalar(
-            select(Message.stop_requested).where(Message.id == turn.answer_id)
-        )
-    return stop_requested is None or stop_requested
+        return await session.get(Message, turn.answer_id) is None

@@ -13,24 +13,17 @@ TERM_PREFIX_LENGTH = 5
 
 
 def select_snippet(source_text: str, *, answer_text: str, marker_number: int) -> str:
-    """Return the source sentence that shares the most terms with a sentence that cites it."""
-    claims = [_extract_terms(text) for text in _find_citing_sentences(answer_text, marker_number)]
+    """Return the source sentence that shares the most terms with the first sentence citing it."""
+    preceding_text, _, _ = answer_text.partition(format_marker(marker_number))
+    preceding_sentences = split_sentences(remove_markers(preceding_text))
+    claim_terms = _extract_terms(preceding_sentences[-1] if preceding_sentences else answer_text)
 
     def score_sentence(sentence: str) -> tuple[int, int]:
         terms = _extract_terms(sentence)
         # On a tie, the term count prefers a full sentence to its heading.
-        return max((len(terms & claim) for claim in claims), default=0), len(terms)
+        return len(terms & claim_terms), len(terms)
 
     return max(split_sentences(source_text), key=score_sentence)
-
-
-def _find_citing_sentences(answer_text: str, marker_number: int) -> list[str]:
-    *preceding_texts, _ = answer_text.split(format_marker(marker_number))
-    return [
-        sentence
-        for text in preceding_texts
-        for sentence in split_sentences(remove_markers(text))[-1:]
-    ]
 
 
 def _extract_terms(text: str) -> set[str]:

@@ -29,6 +29,7 @@ SPELLINGS_BY_UNIT = {
     "cm": r"cm|centimet(?:re|er)s?|εκατοστ(?:ό|ά|ού|ών)",
     "mm": r"mm|millimet(?:re|er)s?|χιλιοστ(?:ό|ά|ού|ών)",
     "m²": r"m[2²]",
+    "mV": r"mv",
     "kcal": r"kcal",
     "J": r"j|joules?",
     "drop": r"gtts?|drops?|σταγόν\w+",

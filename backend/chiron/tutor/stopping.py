@@ -1,0 +1,42 @@
+"""Cancels the model call of an answer that was stopped or deleted, through any API process."""
+
+import asyncio
+from uuid import UUID
+
+from sqlalchemy import select
+
+from chiron.core.database import open_system_transaction
+from chiron.tutor.models import Message
+
+POLL_INTERVAL_SECONDS = 0.25
+
+answer_ids_by_task: dict[asyncio.Task[None], UUID] = {}
+
+
+async def wait_until_done_or_stopped(model_task: asyncio.Task[None], *, answer_id: UUID) -> None:
+    """Wait for `model_task` and raise its exception. Stop cancels it, which raises nothing."""
+    answer_ids_by_task[model_task] = answer_id
+    try:
+        while not model_task.done():
+            await asyncio.wait([model_task], timeout=POLL_INTERVAL_SECONDS)
+            # The oldest generation polls for all, so the query rate does not grow with their count.
+            is_oldest = model_task is next(iter(answer_ids_by_task))
+            if is_oldest and not model_task.done():
+                await _cancel_stopped_tasks()
+    finally:
+        del answer_ids_by_task[model_task]
+    if not model_task.cancelled():
+        await model_task
+
+
+async def _cancel_stopped_tasks() -> None:
+    # A generation that starts during the query must not be mistaken for a deleted one.
+    polled_ids_by_task = answer_ids_by_task.copy()
+    statement = select(Message.id).where(
+        Message.id.in_(polled_ids_by_task.values()), ~Message.stop_requested
+    )
+    async with open_system_transaction() as session:
+        running_ids = set(await session.scalars(statement))
+    for task, answer_id in polled_ids_by_task.items():
+        if answer_id not in running_ids:
+            task.cancel()
