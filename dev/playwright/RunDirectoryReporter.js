@@ -5,7 +5,7 @@ import { RUN_DIRECTORY } from './run.js';
 /** Removes the run's directory, unless it holds the evidence of a failure. */
 export default class RunDirectoryReporter {
   onEnd({ status }) {
-    this.hasFailed = status === 'failed';
+    this.hasFailed = status === 'failed' || status === 'timedout';
   }
 
   onExit() {

@@ -1,5 +1,6 @@
 """What an operator does with the command line: institutions, identity providers and API keys."""
 
+import asyncio
 import os
 from pathlib import Path
 from uuid import UUID
@@ -40,9 +41,10 @@ def save_api_key(api_key: str) -> None:
 
 async def read_saved_api_key() -> str | None:
     """Return the saved key, or None if it is missing or is not this database's demo key."""
-    if not API_KEY_PATH.exists():
+    try:
+        api_key = await asyncio.to_thread(API_KEY_PATH.read_text)
+    except FileNotFoundError:
         return None
-    api_key = API_KEY_PATH.read_text()
     async with open_system_transaction() as session:
         record = await session.get(ApiKey, DEMO_INSTITUTION_ID)
     return api_key if record and record.key_hash == hash_secret(api_key) else None

@@ -68,8 +68,7 @@ function createConfig({ lanAddress, ports, previewUrl, runtimeDirectory, overrid
   };
 }
 
-export function createDevConfig() {
-  const settings = readUserSettings();
+export function createDevConfig(settings = readUserSettings()) {
   return createConfig({
     lanAddress: settings.DEV_HOST,
     ports: { ...SERVER_PORTS, ...BUNDLER_PORTS },

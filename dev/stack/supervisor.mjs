@@ -15,9 +15,9 @@ const POLL_INTERVAL_MS = 100;
 export function startProcesses(processes, { environment, outputStream }) {
   const logStream = new PassThrough();
   logStream.pipe(outputStream);
-  // Ctrl-C reaches each process twice, from the terminal and from concurrently, and Python
-  // answers the second signal with a traceback.
-  process.once('SIGINT', () => logStream.unpipe().resume());
+  // A process that is stopping gets the signal again whenever another exits, and logs each one.
+  const muteLogs = () => logStream.unpipe().resume();
+  process.once('SIGINT', muteLogs);
 
   const { commands, result } = concurrently(
     processes.map(({ name, command }) => ({ name, command: `exec ${command}`, env: environment })),
@@ -30,6 +30,8 @@ export function startProcesses(processes, { environment, outputStream }) {
       killTimeout: SHUTDOWN_TIMEOUT_MS,
     },
   );
+  // Covers an exit that skips `stopProcesses`, such as a timeout of Playwright's global setup.
+  process.once('exit', () => commands.forEach((command) => command.process?.kill('SIGKILL')));
   // Close events are in exit order, so the first one names the cause.
   const failedProcessName = result.then(
     () => null,
@@ -61,6 +63,7 @@ export function startProcesses(processes, { environment, outputStream }) {
       await Promise.all(processes.filter(({ port }) => port).map(waitUntilListening));
     },
     async stopProcesses(signal = 'SIGTERM') {
+      muteLogs();
       commands.forEach((command) => command.kill(signal));
       await failedProcessName;
     },

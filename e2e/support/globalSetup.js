@@ -36,6 +36,7 @@ export default async function startTestStack() {
   }
   // Playwright's workers read these.
   process.env.E2E_API_URL = config.urls.api;
+  process.env.E2E_LAB_PROVIDER_URL = config.urls.labProvider;
   process.env.E2E_API_KEY = await readFile(environment.SEED_API_KEY_PATH, 'utf8');
   return removeTestStack;
 }
