@@ -1,7 +1,9 @@
 import { Fragment } from 'react';
 
+import { useAttemptOutcomes } from '../hooks/attempts';
 import { useBriefingPrefetch, useLiveLabUpdates } from '../hooks/labSync';
 import { useAccountLanguageSync } from '../hooks/profile';
+import { useQuestionResend } from '../hooks/questionOutbox';
 import { useRefusedWriteMessages } from '../hooks/writeQueue';
 import { useSession } from './SessionProvider';
 
@@ -11,6 +13,8 @@ function StudentEffects() {
   useRefusedWriteMessages();
   useBriefingPrefetch();
   useLiveLabUpdates();
+  useQuestionResend();
+  useAttemptOutcomes();
   return null;
 }
 

@@ -7,6 +7,7 @@ import DeleteAccountDialog from '../../components/profile/DeleteAccountDialog';
 import ConfirmDialog from '../../components/ui/ConfirmDialog';
 import { useSession } from '../../context/SessionProvider';
 import { useSnackbar } from '../../context/SnackbarProvider';
+import { useUnsentDraftCount } from '../../hooks/attempts';
 import { useDeleteAccount } from '../../hooks/profile';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePendingWriteCount } from '../../hooks/writeQueue';
@@ -16,7 +17,7 @@ export default function AccountSection({ style }) {
   const { signOut } = useSession();
   const { showMessage } = useSnackbar();
   const isOnline = useIsOnline();
-  const pendingWriteCount = usePendingWriteCount();
+  const pendingWriteCount = usePendingWriteCount() + useUnsentDraftCount();
   const deletion = useDeleteAccount({
     onSuccess: () => showMessage(t('profile.deleteAccount.done')),
   });

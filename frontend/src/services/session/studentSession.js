@@ -1,6 +1,7 @@
 import { jwtDecode } from 'jwt-decode';
 
 import { setTokenManager } from '../../api/httpClient';
+import { openAttemptStore } from '../assessments/attemptStore';
 import { openMediaCache } from '../mediaCache';
 import { createQueryClient } from '../queryClient';
 import { openServerEvents } from '../serverEvents';
@@ -48,6 +49,7 @@ export async function openStudentSession({ tokens, services, signal, onRejected 
     storage,
     mediaCache,
     writeQueue: await openWriteQueue({ namespace: getNamespace('writes'), queryClient, signal }),
+    attemptStore: openAttemptStore({ storage, signal }),
     serverEvents: openServerEvents({ tokenManager, signal }),
   };
 }

@@ -1,0 +1,66 @@
+import { signIn } from './support/signIn.js';
+import { expect, test } from './support/test.js';
+
+const TIME_LIMIT_MS = 120_000;
+
+async function openDrill(page) {
+  await page.getByRole('tab', { name: 'Courses' }).click();
+  await page.getByRole('button', { name: 'Fundamentals of Nursing' }).click();
+  await page.getByRole('radio', { name: 'Assessments' }).click();
+  await page.getByRole('button', { name: 'Two-minute drill' }).click();
+}
+
+async function submitAttempt(page) {
+  await page.getByRole('button', { name: 'All questions' }).click();
+  await page.getByRole('button', { name: 'Submit' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Submit' }).click();
+}
+
+test.beforeEach(async ({ page, student }) => {
+  await signIn(page, student);
+  await openDrill(page);
+  await page.getByRole('button', { name: 'Start', exact: true }).click();
+  await expect(page.getByRole('heading', { name: 'Question 1 of 3' })).toBeVisible();
+});
+
+test('acceptance check 9: a 2-minute attempt auto-submits at 0:00', async ({ page }) => {
+  test.setTimeout(2 * TIME_LIMIT_MS);
+  await page.getByRole('radio', { name: '12–20 breaths per minute' }).click();
+  await page.getByRole('button', { name: 'Next', exact: true }).click();
+  await page.getByRole('checkbox', { name: 'Flag for review' }).click();
+
+  await page.getByRole('heading', { name: 'Result' }).waitFor({ timeout: TIME_LIMIT_MS + 10_000 });
+
+  await expect(page.getByText('your answers were submitted automatically')).toBeVisible();
+  await expect(page.getByText('1 of 3', { exact: true })).toBeVisible();
+  await expect(page.getByText('Correct: 38.4 °C')).toBeVisible();
+  await expect(page.getByText('A fever is a temperature of 38.0 °C or higher.')).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Flagged · 1' })).toBeVisible();
+});
+
+test('offline, B and then C: the server scores C after a restart', async ({ page, network }) => {
+  await network.goOffline();
+  await page.getByRole('radio', { name: /^B\./ }).click();
+  await page.getByRole('radio', { name: /^C\./ }).click();
+  await expect(page.getByText('Saved on this phone only')).toBeVisible();
+  await page.goto('about:blank');
+
+  await network.goOnline();
+  await page.goto('/');
+  await openDrill(page);
+  await page.getByRole('button', { name: 'Resume' }).click();
+  await submitAttempt(page);
+
+  await expect(page.getByText('Your answer: 22–28 breaths per minute')).toBeVisible();
+});
+
+test('a submission made offline completes on reconnection', async ({ page, network }) => {
+  await network.goOffline();
+  await page.getByRole('radio', { name: /^B\./ }).click();
+  await submitAttempt(page);
+  await expect(page.getByRole('heading', { name: 'Waiting to submit' })).toBeVisible();
+
+  await network.goOnline();
+
+  await expect(page.getByText('Your answer is correct: 12–20 breaths per minute')).toBeVisible();
+});

@@ -1,0 +1,132 @@
+import { onlineManager } from '@tanstack/react-query';
+
+import { saveAnswers, submitAttempt } from '../../api/assessments';
+import { getBackoffDelay } from '../backoff';
+import { applyAnswerChange, buildAnswerSet, hasUnsavedChanges, mergeResponse } from './draft';
+
+// Caps the backoff at 4 s, so that several retries fit in the server's 30 s grace period.
+const MAX_BACKOFF_RETRY_COUNT = 2;
+// setTimeout overflows above 24.8 days, and an untimed attempt can last longer.
+const MAX_TIMER_DELAY_MS = 60 * 60 * 1000;
+// After any other error the answers stay on the phone and are sent again.
+const FINAL_ERROR_CODES = ['attempt_closed', 'not_found'];
+
+/**
+ * Sends one attempt's draft, one request at a time, and submits it at the deadline. Its state is
+ * `{draft, isTimeUp, hasFailed}`, or null once the attempt has ended. `onEnd` then receives
+ * `{result}` after a submission, or `{lateAnswerCount}` after a refusal.
+ */
+export function createAttemptSync({ attemptId, draft, clock, signal, onChange, onEnd }) {
+  let state = { draft, isTimeUp: false, hasFailed: false };
+  let isRefreshRequested = false;
+  let isSending = false;
+  let retryCount = 0;
+  let deadlineTimer;
+  let retryTimer;
+
+  const isActive = () => state !== null && !signal.aborted;
+  const isSubmitDue = () => state.draft.isSubmitRequested || state.isTimeUp;
+  const isRequestDue = () => isSubmitDue() || hasUnsavedChanges(state.draft) || isRefreshRequested;
+
+  function updateState(fields) {
+    state = { ...state, ...fields };
+    onChange(state.draft);
+  }
+
+  function clearTimers() {
+    clearTimeout(deadlineTimer);
+    clearTimeout(retryTimer);
+  }
+
+  function endAttempt(outcome) {
+    clearTimers();
+    state = null;
+    onEnd(outcome);
+  }
+
+  function watchDeadline() {
+    const { deadlineAt } = state.draft;
+    const remainingMs = deadlineAt ? Date.parse(deadlineAt) - clock.getTime() : Infinity;
+    clearTimeout(deadlineTimer);
+    if (remainingMs > 0) {
+      deadlineTimer = setTimeout(synchronizeAttempt, Math.min(remainingMs, MAX_TIMER_DELAY_MS));
+    }
+    updateState({ isTimeUp: remainingMs <= 0 });
+  }
+
+  function receiveResponse(response) {
+    clock.setTime(Date.parse(response.serverTime));
+    updateState({ draft: mergeResponse(state.draft, response), hasFailed: false });
+    watchDeadline();
+  }
+
+  async function sendDraft() {
+    const answerSet = buildAnswerSet(state.draft);
+    const isSubmission = isSubmitDue();
+    const isAutomatic = !state.draft.isSubmitRequested;
+    isRefreshRequested = false;
+    const response = isSubmission
+      ? await submitAttempt(attemptId, { ...answerSet, isAutomatic })
+      : await saveAnswers(attemptId, answerSet);
+    if (!isActive()) return;
+    if (response.state === 'in_progress') receiveResponse(response);
+    else if (isSubmission) endAttempt({ result: response });
+    // The server closed the attempt while this save waited. A submission returns the outcome.
+    else updateState({ isTimeUp: true });
+  }
+
+  function handleError(error) {
+    if (FINAL_ERROR_CODES.includes(error.code)) {
+      endAttempt({ lateAnswerCount: error.lateAnswerCount });
+      return;
+    }
+    isRefreshRequested = true;
+    updateState({ hasFailed: true });
+    retryTimer = setTimeout(synchronizeAttempt, getBackoffDelay(retryCount));
+    retryCount = Math.min(retryCount + 1, MAX_BACKOFF_RETRY_COUNT);
+  }
+
+  async function synchronizeAttempt() {
+    if (!isActive()) return;
+    watchDeadline();
+    if (isSending) return;
+    isSending = true;
+    clearTimeout(retryTimer);
+    try {
+      while (isActive() && isRequestDue() && onlineManager.isOnline()) {
+        await sendDraft();
+        retryCount = 0;
+      }
+    } catch (error) {
+      if (isActive()) handleError(error);
+    } finally {
+      isSending = false;
+    }
+  }
+
+  /** Takes the server's time, deadline and answers again. A save returns all three. */
+  function refreshAttempt() {
+    isRefreshRequested = true;
+    synchronizeAttempt();
+  }
+
+  function updateDraft(update) {
+    if (!isActive() || isSubmitDue()) return;
+    updateState({ draft: update(state.draft) });
+    synchronizeAttempt();
+  }
+
+  return {
+    getState: () => state,
+    refreshAttempt,
+    clearTimers,
+    receiveAttempt(attempt) {
+      if (!isActive()) return;
+      receiveResponse(attempt);
+      synchronizeAttempt();
+    },
+    changeAnswer: (questionId, change) =>
+      updateDraft((current) => applyAnswerChange(current, questionId, change)),
+    requestSubmit: () => updateDraft((current) => ({ ...current, isSubmitRequested: true })),
+  };
+}
