@@ -166,3 +166,14 @@ test('a lab that the institution hides leaves the open list', async ({ page, stu
 
   await expect(row).toBeHidden();
 });
+
+test('the tutor answers from the briefing of the open lab', async ({ page, student, ownLab }) => {
+  await ownLab.editAtProvider([{ heading: 'Check for danger', body: 'Look around first.' }]);
+  await signIn(page, student);
+  await openLab(page, OWN_LAB_TITLE);
+
+  await page.getByRole('button', { name: 'Ask about this lab' }).click();
+  await page.getByRole('button', { name: `Prepare me for ${OWN_LAB_TITLE}` }).click();
+
+  await expect(page.getByText('Based on this lab')).toBeVisible();
+});

@@ -107,11 +107,12 @@ def create_policies() -> None:
     grant_rows(
         STUDENT, "SELECT", "catalogue_labs", "id = ANY(ARRAY(SELECT catalogue_lab_id FROM labs))"
     )
+    # Items are counted once for each lab, where ANY(ARRAY(…)) would take quadratic time.
     grant_rows(
         STUDENT,
         "SELECT",
         "briefing_items",
-        "catalogue_lab_id = ANY(ARRAY(SELECT catalogue_lab_id FROM labs))",
+        "EXISTS (SELECT FROM labs WHERE labs.catalogue_lab_id = briefing_items.catalogue_lab_id)",
     )
     grant_rows(
         STUDENT,
