@@ -54,6 +54,6 @@ const useStyles = createThemedStyles((theme) => ({
     fontFamily: theme.fontFamilies.medium,
     fontSize: 11,
     lineHeight: 15,
-    letterSpacing: -0.1,
+    letterSpacing: -0.3,
   },
 }));
