@@ -38,7 +38,7 @@ CONVERSATIONS_BY_EMAIL = {
         DemoConversation(
             -4, "11:10", "anatomy", "concise", ["Τι είναι ο φλεβόκομβος;", "Πες μου περισσότερα"]
         ),
-        DemoConversation(-1, "19:45", "anatomy", "steps", ["Ποιες είναι οι βαλβίδες της καρδιάς;"]),
+        DemoConversation(-1, "19:45", "anatomy", "steps", ["Πόσες βαλβίδες έχει η καρδιά;"]),
     ],
 }
 

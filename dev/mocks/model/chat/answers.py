@@ -5,12 +5,7 @@ from dev.mocks.model.chat.deadlines import describe_deadlines, is_deadline_quest
 from dev.mocks.model.chat.passages import Passage, Sentence, read_attachment, read_source
 from dev.mocks.model.chat.phrases import PHRASES
 from dev.mocks.model.chat.prompt import Prompt
-from dev.mocks.model.chat.selection import (
-    count_mentions,
-    remove_quoted,
-    select_matches,
-    select_summary,
-)
+from dev.mocks.model.chat.selection import remove_quoted, select_matches, select_summary
 from dev.mocks.model.terms import extract_stems
 
 SENTENCE_COUNTS = {"concise": 2, "steps": 4, "detailed": 5}
@@ -35,13 +30,10 @@ def compose_answer(prompt: Prompt) -> str:
 
 
 def quote_matches(prompt: Prompt) -> str:
-    question_stems = extract_stems(prompt.question)
-    passages = list_passages(prompt, source_count=len(prompt.sources))
-    # In a follow-up, the given order matters: the carried source must win a tie.
-    if not prompt.earlier_answers:
-        passages.sort(key=lambda passage: count_mentions(passage, question_stems), reverse=True)
     sentences = select_matches(
-        passages, question_stems=question_stems, count=SENTENCE_COUNTS[prompt.style]
+        list_passages(prompt, source_count=len(prompt.sources)),
+        question_stems=extract_stems(prompt.question),
+        count=SENTENCE_COUNTS[prompt.style],
     )
     return format_sentences(sentences, prompt)
 

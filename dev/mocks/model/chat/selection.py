@@ -39,10 +39,6 @@ def select_matches(
     return quote_with_antecedents(sentences, ranked_indexes[:count])
 
 
-def count_mentions(passage: Passage, question_stems: set[str]) -> int:
-    return sum(len(question_stems & sentence.stems) for sentence in passage.sentences)
-
-
 def quote_with_antecedents(sentences: list[Sentence], indexes: list[int]) -> list[Sentence]:
     antecedent_indexes = [
         index - 1
