@@ -26,7 +26,7 @@ function getLabelPattern(period, bucket, previousBucket) {
   return isMonthRepeated ? 'd' : 'd MMM';
 }
 
-export default function ProgressCard({ course, progressQuery }) {
+export default function ProgressCard({ course, progressQuery, onRetry }) {
   const { t } = useTranslation();
   const { formatPattern, formatPercent } = useFormatters();
   const styles = useStyles();
@@ -75,12 +75,14 @@ export default function ProgressCard({ course, progressQuery }) {
           options={PERIODS.map((value) => ({ value, label: t(`courses.chart.${value}.label`) }))}
           value={period}
           onChange={setPeriod}
+          style={styles.periodControl}
         />
       </View>
       <SectionQueryView
         query={progressQuery}
         skeleton={chartSkeleton}
         placeholderStyle={styles.placeholder}
+        onRetry={onRetry}
       >
         {renderChart}
       </SectionQueryView>
@@ -94,11 +96,11 @@ const useStyles = createThemedStyles((theme) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     rowGap: theme.spacing.sm,
-    padding: theme.spacing.lg,
-    paddingTop: theme.spacing.md,
-    paddingBottom: theme.spacing.md,
+    paddingHorizontal: theme.spacing.lg,
+    paddingVertical: theme.spacing.md,
   },
   summary: { flexGrow: 1, flexBasis: 100 },
+  periodControl: { minWidth: 132 },
   chartSkeleton: {
     flexDirection: 'row',
     alignItems: 'flex-end',

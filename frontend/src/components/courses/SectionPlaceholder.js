@@ -1,25 +1,25 @@
-import { useTranslation } from 'react-i18next';
-
 import { createThemedStyles } from '../../styles';
 import ListRow from '../lists/ListRow';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 
 /** The empty or error state of one section of a screen. */
-export default function SectionPlaceholder({ icon, tone, title, message, onRetry, style }) {
-  const { t } = useTranslation();
+export default function SectionPlaceholder({
+  icon,
+  tone,
+  title,
+  message,
+  actionLabel,
+  onAction,
+  style,
+}) {
   const styles = useStyles();
 
   return (
     <Card padded={false} style={style}>
       <ListRow icon={icon} tone={tone} title={title} subtitle={message} style={styles.row}>
-        {onRetry && (
-          <Button
-            variant="tonal"
-            label={t('common.retry')}
-            onPress={onRetry}
-            style={styles.button}
-          />
+        {actionLabel && (
+          <Button variant="tonal" label={actionLabel} onPress={onAction} style={styles.button} />
         )}
       </ListRow>
     </Card>

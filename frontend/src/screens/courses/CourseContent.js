@@ -24,9 +24,8 @@ export default function CourseContent({ course, progressQuery }) {
   const tabs = useCourseTabs(course.id);
   const documentsQuery = useCourseDocuments(course.id);
   const queries = [progressQuery, documentsQuery, ...Object.values(tabs).map((tab) => tab.query)];
-  const refreshControl = useRefreshControl(() =>
-    Promise.all(queries.map((query) => query.refetch())),
-  );
+  const refetchAll = () => Promise.all(queries.map((query) => query.refetch()));
+  const refreshControl = useRefreshControl(refetchAll);
   const tab = tabs[tabName];
   const hasItems = course.totalItemCount > 0;
   const noItemsProps = {
@@ -55,7 +54,7 @@ export default function CourseContent({ course, progressQuery }) {
     if (!hasItems) return <SectionPlaceholder {...noItemsProps} />;
     return (
       <>
-        <ProgressCard course={course} progressQuery={progressQuery} />
+        <ProgressCard course={course} progressQuery={progressQuery} onRetry={refetchAll} />
         <SegmentedControl
           label={t('courses.tabsLabel')}
           options={Object.keys(tabs).map((value) => ({
@@ -70,6 +69,7 @@ export default function CourseContent({ course, progressQuery }) {
           query={tab.query}
           skeleton={<ListSkeleton rowCounts={[3]} hasHeadings={false} style={styles.skeleton} />}
           placeholderStyle={styles.section}
+          onRetry={refetchAll}
         >
           {(items) =>
             items.length === 0 && (
@@ -86,13 +86,14 @@ export default function CourseContent({ course, progressQuery }) {
     );
   }
 
-  // A course may have no documents, so their section has no skeleton or empty state.
+  // A course may have no documents, so their section has no skeleton or empty state. While the tab
+  // has no data either, its message covers both.
   function renderDocumentsFailure() {
-    if (documentsQuery.data || documentsQuery.isLoading) return null;
+    if (documentsQuery.data || documentsQuery.isLoading || !tab.query.data) return null;
     return (
       <>
         <SectionHeading title={t('courses.documents')} />
-        <SectionQueryView query={documentsQuery} />
+        <SectionQueryView query={documentsQuery} onRetry={refetchAll} />
       </>
     );
   }

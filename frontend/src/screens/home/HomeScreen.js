@@ -28,11 +28,12 @@ export default function HomeScreen({ navigation }) {
   const now = useCurrentTime();
   const coursesQuery = useCourses();
   const weekQuery = useWeek();
-  const { data: week, isFetching } = weekQuery;
+  const { data: week, isFetching, isError } = weekQuery;
   useWeekRefetch(week, now);
 
   function renderOverview() {
-    const isOutdated = !isFetching && !isSameDay(parseISO(week.today), now);
+    // `isError` keeps the notice steady while a failed query polls.
+    const isOutdated = (isError || !isFetching) && !isSameDay(parseISO(week.today), now);
     const lesson = week.unfinishedLesson;
 
     return (
