@@ -10,7 +10,6 @@ from uuid import UUID
 
 import httpx
 
-import chiron.metadata  # noqa: F401
 from chiron.accounts.cli import set_institution_active
 from chiron.core.commands import run_async_command
 from dev.seed.admin_client import create_admin_client

@@ -6,6 +6,7 @@ from pathlib import Path
 from uuid import UUID
 
 from sqlalchemy import delete
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from chiron.accounts.models import Institution
 from chiron.auth.api_keys import issue_api_key
@@ -13,9 +14,19 @@ from chiron.auth.identity import save_identity_provider
 from chiron.auth.models import ApiKey, IdentityProvider
 from chiron.auth.tokens import hash_secret
 from chiron.core.database import open_system_transaction
+from chiron.media.models import MediaFile
+from chiron.metadata import metadata
 from dev.seed.demo import DEMO_INSTITUTION_ID, INSTITUTIONS
 
 API_KEY_PATH = Path(os.environ["SEED_API_KEY_PATH"])
+
+
+async def delete_institution(session: AsyncSession, institution_id: UUID) -> None:
+    # Media files cascade from the institution, but only once no slide or lab refers to them.
+    for table in reversed(metadata.sorted_tables):
+        if "institution_id" in table.columns and table.name != MediaFile.__tablename__:
+            await session.execute(delete(table).filter_by(institution_id=institution_id))
+    await session.execute(delete(Institution).where(Institution.id == institution_id))
 
 
 async def recreate_institution(institution_key: str) -> str:
@@ -28,7 +39,7 @@ async def recreate_institution(institution_key: str) -> str:
         time_zone="Europe/Athens",
     )
     async with open_system_transaction() as session:
-        await session.execute(delete(Institution).where(Institution.id == institution.id))
+        await delete_institution(session, institution.id)
         session.add(institution)
         await session.flush()
         return await issue_api_key(session, institution_id=institution.id)

@@ -1,6 +1,6 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 
-import Provider from 'oidc-provider';
+import { Provider } from 'oidc-provider';
 
 import { institutions, logins } from '../../seed/demo.mjs';
 

@@ -7,6 +7,7 @@ export const test = baseTest.extend({
   language: ['en', { option: true }],
   isSignedIn: [true, { option: true }],
 
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   fixtureServer: async ({}, provide) => {
     const server = await startFixtureServer();
     await provide(server);
