@@ -52,6 +52,8 @@ def configure_logging() -> None:
     # These log whole URLs, whose query strings hold login codes and search terms.
     for logger_name in ("uvicorn.access", "httpx", "httpx2"):
         logging.getLogger(logger_name).setLevel(logging.WARNING)
+    # At INFO, each periodic task that finds nothing to do writes three lines.
+    logging.getLogger("celery").setLevel(logging.WARNING)
 
 
 class RequestLogMiddleware:
