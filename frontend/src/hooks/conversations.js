@@ -19,6 +19,7 @@ import { applyWrites } from '../services/writeDefinitions';
 import { defineWrite, useQueuedWrite } from './writeQueue';
 
 export const conversationKeys = {
+  all: ['conversations'],
   list: ['conversations', 'list'],
   suggestions: (courseId) => ['conversations', 'suggestions', courseId],
   /** The prefix of one conversation's `summary` and `messages`. */

@@ -19,6 +19,7 @@ const MAX_FONT_SCALE = 1.4;
 export default function ScreenHeader({
   title,
   subtitle,
+  titleLineCount = 2,
   headerContent,
   leftAction = 'back',
   onBack,
@@ -49,7 +50,7 @@ export default function ScreenHeader({
               role="heading"
               weight="bold"
               align="center"
-              numberOfLines={2}
+              numberOfLines={titleLineCount}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
               style={styles.title}
             >
@@ -60,7 +61,7 @@ export default function ScreenHeader({
                 variant="caption"
                 color="muted"
                 align="center"
-                numberOfLines={2}
+                numberOfLines={titleLineCount}
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
               >
                 {subtitle}
