@@ -64,3 +64,12 @@ test('a submission made offline completes on reconnection', async ({ page, netwo
 
   await expect(page.getByText('Your answer is correct: 12–20 breaths per minute')).toBeVisible();
 });
+
+test('"Ask the tutor why" gets an answer about that question', async ({ page }) => {
+  await submitAttempt(page);
+
+  await page.getByRole('button', { name: 'Ask the tutor why' }).first().click();
+  await page.getByRole('button', { name: 'Why is this the correct answer?' }).click();
+
+  await expect(page.getByTestId('answer')).toContainText('12–20 breaths per minute');
+});

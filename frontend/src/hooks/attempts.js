@@ -3,8 +3,11 @@ import { useEffect, useSyncExternalStore } from 'react';
 
 import { fetchAttempt, startAttempt } from '../api/assessments';
 import { useStudentSession } from '../context/SessionProvider';
+import { listSubmittedAttempts } from '../services/assessments/assessmentStatus';
 import { hasUnsavedChanges } from '../services/assessments/draft';
+import { flattenPages } from '../services/tutor/pages';
 import { assessmentKeys } from './assessments';
+import { conversationKeys } from './conversations';
 import { invalidateProgress } from './progress';
 import { useIsOnline } from './useIsOnline';
 
@@ -19,23 +22,33 @@ function useAttemptStoreValue(selectValue) {
   return useSyncExternalStore(attemptStore.subscribeToChanges, () => selectValue(attemptStore));
 }
 
-export function useStartAttempt(assessmentId) {
+/** Removes the results of `attempts`, and the tutor's answers about their questions. */
+function removeCachedAnswerKeys(queryClient, attempts) {
+  for (const { id } of attempts) {
+    queryClient.removeQueries({ queryKey: attemptKeys.result(id) });
+    queryClient.removeQueries({
+      queryKey: conversationKeys.all,
+      predicate: ({ queryKey, state }) =>
+        queryKey.includes('messages') &&
+        flattenPages(state.data).some(({ context }) => context?.parentId === id),
+    });
+  }
+}
+
+export function useStartAttempt(assessment) {
   const { attemptStore } = useStudentSession();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: () => startAttempt(assessmentId),
+    mutationFn: () => startAttempt(assessment.id),
     onSuccess(attempt) {
+      const earlierAttempts = listSubmittedAttempts(assessment);
+      removeCachedAnswerKeys(queryClient, earlierAttempts);
       attemptStore.receiveAttempt(attempt);
       queryClient.setQueryData(attemptKeys.questions(attempt.id), attempt);
       // The intro has to offer Resume even if the connection drops before its refetch.
-      queryClient.setQueryData(assessmentKeys.detail(assessmentId), (assessment) => ({
+      queryClient.setQueryData(assessmentKeys.detail(assessment.id), {
         ...assessment,
-        attempts: [...assessment.attempts.filter(({ id }) => id !== attempt.id), attempt],
-      }));
-      // Earlier results hold the correct answers.
-      queryClient.removeQueries({
-        queryKey: attemptKeys.results,
-        predicate: ({ state }) => state.data?.assessmentId === assessmentId,
+        attempts: [...earlierAttempts, attempt],
       });
     },
     onSettled() {
@@ -98,7 +111,8 @@ export function useAttemptOutcomes() {
   useEffect(
     () =>
       attemptStore.subscribeToOutcomes(({ attemptId, result }) => {
-        // A result that was read during this attempt lacks its correct answers.
+        // Results and conversations that were read during this attempt lack the correct answers.
+        queryClient.invalidateQueries({ queryKey: conversationKeys.all });
         queryClient.invalidateQueries({ queryKey: attemptKeys.results });
         if (result) queryClient.setQueryData(attemptKeys.result(attemptId), result);
         queryClient.invalidateQueries({ queryKey: assessmentKeys.all });

@@ -61,6 +61,7 @@ const useStyles = createThemedStyles((theme) => ({
     alignItems: 'center',
     gap: 6,
     minHeight: 34,
+    marginLeft: 6,
     marginRight: 10,
     paddingHorizontal: theme.spacing.md,
     borderRadius: theme.radius.chip,

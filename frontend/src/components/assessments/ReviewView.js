@@ -50,6 +50,12 @@ export default function ReviewView({ questions, isSaved, isConnected, onQuestion
 
 const useStyles = createThemedStyles((theme) => ({
   content: { gap: theme.spacing.md, padding: theme.spacing.lg, paddingTop: theme.spacing.md },
-  totals: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.xs, paddingVertical: 14 },
-  total: { flexGrow: 1, minWidth: '28%', alignItems: 'center' },
+  totals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: theme.spacing.xs,
+    paddingHorizontal: theme.spacing.sm,
+    paddingVertical: 14,
+  },
+  total: { flexGrow: 1, minWidth: '32%', alignItems: 'center' },
 }));

@@ -11,14 +11,14 @@ import SubmissionView from '../../components/assessments/SubmissionView';
 import Button from '../../components/ui/Button';
 import ConfirmDialog from '../../components/ui/ConfirmDialog';
 import StackScreen from '../../components/ui/StackScreen';
-import { attachAnswers, isUnanswered } from '../../services/assessments/questionList';
+import { buildQuestionList, isUnanswered } from '../../services/assessments/questionList';
 import AttemptTimer from './AttemptTimer';
 
 /** The question, review and submission steps. They share a route, and so one timer. */
 export default function ActiveAttempt({ attempt, draft }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const questions = attachAnswers(attempt.questions, draft.answers);
+  const questions = buildQuestionList(attempt.questions, draft.answers);
   const [index, setIndex] = useState(() => Math.max(0, questions.findIndex(isUnanswered)));
   const [isReviewing, setIsReviewing] = useState(false);
   const [isSubmitDialogVisible, setIsSubmitDialogVisible] = useState(false);

@@ -11,6 +11,7 @@ import Button from '../../components/ui/Button';
 import IconTile from '../../components/ui/IconTile';
 import { useSnackbar } from '../../context/SnackbarProvider';
 import { useAttemptDraft, useStartAttempt } from '../../hooks/attempts';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import {
   findAttemptInProgress,
@@ -26,8 +27,9 @@ export default function AssessmentIntro({ assessment, refreshControl }) {
   const navigation = useNavigation();
   const { showMessage } = useSnackbar();
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrowLayout();
   const styles = useStyles();
-  const startMutation = useStartAttempt(assessment.id);
+  const startMutation = useStartAttempt(assessment);
   const attemptInProgress = findAttemptInProgress(assessment);
   const draft = useAttemptDraft(attemptInProgress?.id);
 
@@ -65,7 +67,7 @@ export default function AssessmentIntro({ assessment, refreshControl }) {
     <>
       <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
         <View style={styles.header}>
-          <IconTile round icon="clipboard" size={88} style={styles.icon} />
+          {!isNarrow && <IconTile round icon="clipboard" size={88} style={styles.icon} />}
           <AppText role="heading" variant="heading" weight="bold" align="center">
             {assessment.title}
           </AppText>
@@ -90,6 +92,6 @@ export default function AssessmentIntro({ assessment, refreshControl }) {
 
 const useStyles = createThemedStyles((theme) => ({
   content: { gap: theme.spacing.md, padding: theme.spacing.lg },
-  header: { alignItems: 'center', paddingTop: 20, paddingBottom: theme.spacing.md },
-  icon: { marginBottom: theme.spacing.md },
+  header: { alignItems: 'center', gap: 2, paddingBottom: theme.spacing.md },
+  icon: { marginTop: 20, marginBottom: 10 },
 }));

@@ -6,14 +6,19 @@ import { FlatList } from 'react-native';
 import QuestionResult from '../../components/assessments/QuestionResult';
 import ResultSummary from '../../components/assessments/ResultSummary';
 import ChipRow from '../../components/ui/ChipRow';
-import Notice from '../../components/ui/Notice';
+import PlaceholderView from '../../components/ui/PlaceholderView';
 import { useAssessment } from '../../hooks/assessments';
 import { useLateAnswerCount } from '../../hooks/attempts';
 import { indexAnswers } from '../../services/assessments/draft';
-import { attachAnswers, isFlagged, isIncorrect } from '../../services/assessments/questionList';
+import { buildQuestionList, isFlagged, isIncorrect } from '../../services/assessments/questionList';
 import { createThemedStyles } from '../../styles';
 
 const FILTERS = { all: () => true, incorrect: isIncorrect, flagged: isFlagged };
+const EMPTY_APPEARANCES = {
+  incorrect: { icon: 'ribbon-outline', tone: 'success' },
+  flagged: { icon: 'flag-outline', tone: 'neutral' },
+  withheld: { icon: 'eye-off-outline', tone: 'neutral' },
+};
 
 export default function AttemptResult({ attempt, refreshControl }) {
   const { t } = useTranslation();
@@ -25,14 +30,15 @@ export default function AttemptResult({ attempt, refreshControl }) {
   // The server withholds the keys while any attempt of the assessment is in progress.
   const hasAnswerKeys = attempt.questions.every((question) => question.answerKey !== null);
   const questions = hasAnswerKeys
-    ? attachAnswers(attempt.questions, indexAnswers(attempt.answers))
+    ? buildQuestionList(attempt.questions, indexAnswers(attempt.answers))
     : [];
+  const emptyReason = hasAnswerKeys ? filter : 'withheld';
   const filterOptions = Object.entries(FILTERS).map(([value, predicate]) => ({
     value,
     label: t(`assessments.result.filters.${value}`, { total: questions.filter(predicate).length }),
   }));
 
-  function handleAskPress({ id, number, options, answerKey }) {
+  function handleAskPress({ id, number }) {
     navigation.navigate('Chat', {
       courseId: attempt.courseId,
       context: {
@@ -43,9 +49,6 @@ export default function AttemptResult({ attempt, refreshControl }) {
         number,
         imageKey: null,
       },
-      initialQuestion: t('assessments.result.tutorQuestion', {
-        option: options[answerKey.correctIndex],
-      }),
     });
   }
 
@@ -82,9 +85,11 @@ export default function AttemptResult({ attempt, refreshControl }) {
         </>
       }
       ListEmptyComponent={
-        <Notice tone="neutral" style={styles.item}>
-          {t(hasAnswerKeys ? `assessments.result.empty.${filter}` : 'assessments.result.withheld')}
-        </Notice>
+        <PlaceholderView
+          {...EMPTY_APPEARANCES[emptyReason]}
+          title={t(`assessments.result.empty.${emptyReason}.title`)}
+          message={t(`assessments.result.empty.${emptyReason}.message`)}
+        />
       }
       contentContainerStyle={styles.content}
     />

@@ -9,6 +9,7 @@ import {
   buildResult,
 } from '../../../testing/assessments';
 import { openScreen, pressControl } from '../../../testing/attemptDriver';
+import { buildCourse } from '../../../testing/progress';
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -54,11 +55,20 @@ describe('AttemptResultScreen', () => {
     expect(screen.getAllByText(/^Stem/).map((stem) => stem.props.children)).toEqual(expectedStems);
   });
 
+  it('opens the chat with the question as context', async () => {
+    server.stub('GET /courses', [buildCourse()]);
+    await openScreen('AttemptResult');
+
+    await pressControl('button', 'Ask the tutor why');
+
+    expect(screen.getByRole('button', { name: /Question 3/ })).toBeOnTheScreen();
+  });
+
   it('says why the correct answers are hidden during a retake', async () => {
     server.stub(ATTEMPT_ROUTE, buildResult({ questions: buildAttempt().questions }));
 
     await openScreen('AttemptResult');
 
-    expect(screen.getByText(/hidden until you submit your current attempt/)).toBeOnTheScreen();
+    expect(screen.getByText('Answers are hidden for now')).toBeOnTheScreen();
   });
 });

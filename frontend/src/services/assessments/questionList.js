@@ -1,11 +1,20 @@
+import { bindNumbersToUnits } from '../markdown/spans';
 import { getAnswer } from './draft';
 
-/** Adds to each question its 1-based `number`, and the `chosenIndex` and `flagged` of its answer. */
-export function attachAnswers(questions, answers) {
-  return questions.map((question, index) => ({
-    ...question,
-    ...getAnswer(answers, question.id),
+function formatText(text) {
+  return bindNumbersToUnits([{ text }])[0].text;
+}
+
+/** Returns the questions for display, each with a 1-based `number`, `chosenIndex` and `flagged`. */
+export function buildQuestionList(questions, answers) {
+  return questions.map(({ id, stem, options, points, answerKey }, index) => ({
+    id,
     number: index + 1,
+    stem: formatText(stem),
+    options: options.map(formatText),
+    points,
+    answerKey: answerKey && { ...answerKey, explanation: formatText(answerKey.explanation) },
+    ...getAnswer(answers, id),
   }));
 }
 
