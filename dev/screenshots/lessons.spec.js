@@ -15,6 +15,9 @@ async function openLesson(app) {
   await app.pressButton(LESSON.title);
 }
 
+// The speed button, which comes first, also has the word in its label.
+const startPlayback = (app) => app.getByRole('button', 'lessons.play').last().click();
+
 captureScreenStates('player', {
   routes: ['GET /lessons/{id}'],
   open: openLesson,
@@ -24,7 +27,7 @@ captureScreenStates('player', {
 test('controls', async ({ app }) => {
   await app.launch();
   await openLesson(app);
-  await app.pressButton('lessons.play');
+  await startPlayback(app);
   await app.captureState('playing');
   await app.pressButton('lessons.pause');
   await app.pressButton('lessons.enterFullScreen');
@@ -60,7 +63,7 @@ test('media loading', async ({ app, fixtureServer }) => {
   fixtureServer.setSwitch('GET /media/{key}', { isPending: true });
   await app.launch();
   await openLesson(app);
-  await app.pressButton('lessons.play');
+  await startPlayback(app);
   await app.captureState('media-loading', { isLoading: true });
 });
 

@@ -2,7 +2,7 @@ import { addEventListener } from '@react-native-community/netinfo';
 import { focusManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
-import { AppState } from 'react-native';
+import { AppState, Image } from 'react-native';
 
 import { watchDeviceState } from '../src/services/deviceState';
 import { createEmitter } from '../src/services/emitter';
@@ -43,6 +43,9 @@ export function resetDevice() {
   AppState.addEventListener.mockImplementation((type, listener) => ({
     remove: type === 'change' ? appStateEvents.subscribe(listener) : () => {},
   }));
+
+  // jest-expo's mock of the native image loader has an outdated signature, and throws.
+  jest.spyOn(Image, 'getSize').mockImplementation((uri, onSuccess) => onSuccess(1200, 900));
 
   setDeviceLanguage('en');
   watchDeviceState();

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { getCaptionOffset } from '../../services/lessons/getCaptionOffset';
 import { createThemedStyles } from '../../styles';
 import AppText from '../ui/AppText';
@@ -10,6 +11,7 @@ import AppText from '../ui/AppText';
 export default function CaptionStrip({ captions, progress, style }) {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
+  const isNarrow = useIsNarrowLayout();
   const scrollRef = useRef(null);
   const [frameHeight, setFrameHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
@@ -32,7 +34,9 @@ export default function CaptionStrip({ captions, progress, style }) {
       style={[styles.strip, style]}
       contentContainerStyle={styles.content}
     >
-      <AppText align="center">{captions}</AppText>
+      <AppText variant={isNarrow ? 'secondary' : 'body'} align="center">
+        {captions}
+      </AppText>
     </ScrollView>
   );
 }

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { createThemedStyles } from '../../styles';
 import AppText from '../ui/AppText';
-import Button from '../ui/Button';
 import Icon from '../ui/Icon';
+import IconButton from '../ui/IconButton';
 
 const APPEARANCES = {
   none: { icon: 'volume-mute-outline', color: 'muted' },
@@ -17,18 +18,29 @@ const APPEARANCES = {
 export default function NarrationNotice({ status, isPlaying, onRetry }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isHidden = status === 'ready' || (status === 'loading' && !isPlaying);
+  const message = isHidden ? null : t(`lessons.narration.${status}`);
+  useVoiceOverAnnouncement(message);
 
-  if (status === 'ready' || (status === 'loading' && !isPlaying)) return null;
+  if (isHidden) return null;
   const { icon, color } = APPEARANCES[status];
   return (
     <View style={styles.notice}>
       <View accessible aria-live="polite" style={styles.message}>
         <Icon name={icon} size={18} color={color} />
         <AppText variant="secondary" color={color} maxFontSizeMultiplier={1.4} style={styles.text}>
-          {t(`lessons.narration.${status}`)}
+          {message}
         </AppText>
       </View>
-      {status === 'failed' && <Button variant="text" label={t('common.retry')} onPress={onRetry} />}
+      {status === 'failed' && (
+        <IconButton
+          icon="refresh"
+          color="primary"
+          iconSize={20}
+          label={t('common.retry')}
+          onPress={onRetry}
+        />
+      )}
     </View>
   );
 }
@@ -36,9 +48,9 @@ export default function NarrationNotice({ status, isPlaying, onRetry }) {
 const useStyles = createThemedStyles((theme) => ({
   notice: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: theme.spacing.lg,
   },
   message: {
     flexDirection: 'row',

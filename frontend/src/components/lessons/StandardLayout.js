@@ -64,7 +64,12 @@ export default function StandardLayout({ title, player, onAsk, onEnterFullScreen
         />
         <View style={styles.buttons}>
           <View style={styles.speed}>
-            <SpeedButton speed={player.speed} speeds={SPEEDS} onChange={player.setSpeed} />
+            <SpeedButton
+              speed={player.speed}
+              speeds={SPEEDS}
+              labelKey="lessons.changeSpeed"
+              onChange={player.setSpeed}
+            />
           </View>
           <TransportButtons player={player} playButtonSize={64} />
         </View>

@@ -7,7 +7,7 @@ import AppText from '../ui/AppText';
 import Touchable from '../ui/Touchable';
 
 /** Each press selects the next of `speeds`, and the first after the last. */
-export default function SpeedButton({ speed, speeds, onChange }) {
+export default function SpeedButton({ speed, speeds, labelKey = 'speech.changeSpeed', onChange }) {
   const { t } = useTranslation();
   const { formatSpeed } = useFormatters();
   const styles = useStyles();
@@ -18,7 +18,7 @@ export default function SpeedButton({ speed, speeds, onChange }) {
 
   return (
     <Touchable
-      aria-label={t('speech.changeSpeed', { speed: formatSpeed(speed) })}
+      aria-label={t(labelKey, { speed: formatSpeed(speed) })}
       onPress={handlePress}
       style={styles.button}
     >

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import LessonRow from '../../components/lessons/LessonRow';
 import ListRow from '../../components/lists/ListRow';
@@ -11,10 +11,12 @@ import PlaceholderView from '../../components/ui/PlaceholderView';
 import StackScreen from '../../components/ui/StackScreen';
 import { useCourseLessons } from '../../hooks/lessons';
 import { findNextLesson } from '../../services/lessons/lessonProgress';
+import { createThemedStyles } from '../../styles';
 
 export default function LessonFinished({ lesson, onReplay }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const styles = useStyles();
   const { courseId } = lesson;
   const nextLesson = findNextLesson(useCourseLessons(courseId).data ?? [], lesson.id);
 
@@ -68,6 +70,7 @@ export default function LessonFinished({ lesson, onReplay }) {
   );
 }
 
-const styles = StyleSheet.create({
-  nextSteps: { alignSelf: 'stretch' },
-});
+const useStyles = createThemedStyles((theme) => ({
+  // Aligns with the action bar, whose padding is smaller than that of PlaceholderView.
+  nextSteps: { alignSelf: 'stretch', marginHorizontal: theme.spacing.lg - theme.spacing.xl },
+}));
