@@ -161,10 +161,11 @@ test('viewer failures', async ({ app, page, fixtureServer, network }) => {
   await launchInConversation(app, CONVERSATIONS.grounded);
   fixtureServer.setSwitch(MEDIA_ROUTE, { status: 404 });
   await openSource(app, 2);
-  await page.getByRole('alert').waitFor();
+  const missingMessage = page.getByText(app.getText('tutor.viewer.missingTitle')).last();
+  await missingMessage.waitFor();
   await app.captureState('viewer-missing');
 
-  await page.getByRole('alert').waitFor({ state: 'hidden' });
+  await missingMessage.waitFor({ state: 'hidden' });
   fixtureServer.setSwitch(MEDIA_ROUTE, { status: 503 });
   await openSource(app, 2);
   await app.getByRole('button', 'common.retry').waitFor();

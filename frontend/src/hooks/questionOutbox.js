@@ -31,7 +31,8 @@ function createSessionOutbox({ queryClient, storage, signal }) {
   async function deliverQuestion(question, requestOptions) {
     if (question.startsConversation) await startConversation(question.conversation, requestOptions);
     const answer = await postQuestion(question.conversation.id, question, requestOptions);
-    if (!requestOptions.signal.aborted) await cacheTurn(queryClient, question, answer);
+    if (signal.aborted || requestOptions.signal.aborted) return;
+    await cacheTurn(queryClient, question, answer);
   }
   return createQuestionOutbox({ storage, signal, deliverQuestion });
 }

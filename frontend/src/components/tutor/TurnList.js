@@ -39,10 +39,11 @@ export default function TurnList({ turns, pendingQuestionId, pagedQuery, ...turn
     [isMotionReduced],
   );
 
-  const isLatestPending = turns.length > 0 && getTurnKey(turns[0]) === pendingQuestionId;
+  const newTurn = turns.find(({ status, isStored }) => status === 'sending' && !isStored);
+  const hasNewTurn = newTurn !== undefined;
   useEffect(() => {
-    if (isLatestPending) scrollToLatest();
-  }, [isLatestPending, scrollToLatest]);
+    if (hasNewTurn) scrollToLatest();
+  }, [hasNewTurn, scrollToLatest]);
 
   function handleScroll(event) {
     const offset = event.nativeEvent.contentOffset.y;
@@ -110,7 +111,7 @@ const useStyles = createThemedStyles((theme) => ({
   jumpButton: {
     position: 'absolute',
     bottom: theme.spacing.md,
-    alignSelf: 'center',
+    right: theme.spacing.sm,
     borderWidth: 1,
     borderColor: theme.colors.border,
     backgroundColor: theme.colors.raisedSurface,

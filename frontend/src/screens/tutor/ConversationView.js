@@ -48,7 +48,8 @@ export default function ConversationView({ conversationId, onDeleted }) {
   );
 
   const handleEdit = useCallback(
-    ({ id, text, context }) => {
+    ({ id, text, failure, context: attachedContext }) => {
+      const context = failure.code === 'not_found' ? null : attachedContext;
       const editedDraft = drafts.prependToDraft(conversationId, text);
       if (hasSingleTurn) {
         // Without its only question the conversation is new again, and so is its draft.
@@ -65,6 +66,7 @@ export default function ConversationView({ conversationId, onDeleted }) {
     <StackScreen
       title={conversation?.title}
       subtitle={conversation && (conversation.courseTitle ?? t('common.allCourses'))}
+      titleLineCount={1}
       rightAction={
         conversation && <ConversationMenu conversation={conversation} onDeleted={onDeleted} />
       }

@@ -58,6 +58,7 @@ export default function DocumentViewerScreen({ navigation, route }) {
     <StackScreen
       title={document?.title ?? citation?.documentTitle}
       subtitle={courses?.find(({ id }) => id === document?.courseId)?.title}
+      titleLineCount={1}
       leftAction="close"
       rightAction={fileQuery.data !== undefined && !isMissing && zoomButton}
       hasBottomInset={!citation}

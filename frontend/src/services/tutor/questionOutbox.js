@@ -106,8 +106,6 @@ export function createQuestionOutbox({ storage, signal: sessionSignal, deliverQu
     if (isDeviceReady()) questions.forEach(({ id }) => attemptDelivery(id));
   }
 
-  sessionSignal.addEventListener('abort', () => questions.forEach(({ id }) => abortDelivery(id)));
-
   return {
     getQuestions: () => questions,
     subscribe: changes.subscribe,
