@@ -2,7 +2,7 @@ import { isSameMonth } from 'date-fns/isSameMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { createThemedStyles } from '../../styles';
@@ -17,6 +17,10 @@ import SectionQueryView from './SectionQueryView';
 const PERIODS = ['weeks', 'months'];
 const DESCRIPTION_PATTERNS = { weeks: 'd MMMM', months: 'LLLL' };
 const SKELETON_BAR_HEIGHTS = [16, 30, 44, 58, 72, 86];
+// With less room than this, the period control wraps under the summary.
+const MIN_SUMMARY_WIDTH = 104;
+// The hint must fit above the empty bars.
+const MAX_HINT_FONT_SCALE = 1.2;
 
 /** A week's label names its month only when that differs from the previous week's. */
 function getLabelPattern(period, bucket, previousBucket) {
@@ -29,6 +33,7 @@ function getLabelPattern(period, bucket, previousBucket) {
 export default function ProgressCard({ course, progressQuery, onRetry }) {
   const { t } = useTranslation();
   const { formatPattern, formatPercent } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const styles = useStyles();
   const [period, setPeriod] = useState('weeks');
   const counts = { count: course.completedItemCount, total: course.totalItemCount };
@@ -50,7 +55,22 @@ export default function ProgressCard({ course, progressQuery, onRetry }) {
       t(`courses.chart.${period}.title`),
       ...buckets.map((bucket) => bucket.description),
     ];
-    return <ProgressChart buckets={buckets} description={sentences.join(' ')} />;
+    return (
+      <View>
+        <ProgressChart buckets={buckets} description={sentences.join(' ')} />
+        {counts.count === 0 && (
+          <AppText
+            variant="secondary"
+            color="muted"
+            align="center"
+            maxFontSizeMultiplier={MAX_HINT_FONT_SCALE}
+            style={styles.emptyHint}
+          >
+            {t('courses.chart.emptyHint')}
+          </AppText>
+        )}
+      </View>
+    );
   }
 
   const chartSkeleton = (
@@ -64,7 +84,7 @@ export default function ProgressCard({ course, progressQuery, onRetry }) {
   return (
     <Card padded={false}>
       <View style={styles.header}>
-        <View accessible style={styles.summary}>
+        <View accessible style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}>
           <AppText variant="title">{formatPercent(counts.count / counts.total)}</AppText>
           <AppText variant="secondary" color="muted">
             {t('courses.completedCount', counts)}
@@ -99,8 +119,14 @@ const useStyles = createThemedStyles((theme) => ({
     paddingHorizontal: theme.spacing.lg,
     paddingVertical: theme.spacing.md,
   },
-  summary: { flexGrow: 1, flexBasis: 100 },
+  summary: { flexGrow: 1 },
   periodControl: { minWidth: 132 },
+  emptyHint: {
+    position: 'absolute',
+    top: theme.spacing.md,
+    left: theme.spacing.xl,
+    right: theme.spacing.xl,
+  },
   chartSkeleton: {
     flexDirection: 'row',
     alignItems: 'flex-end',

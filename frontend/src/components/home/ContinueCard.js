@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { createThemedStyles } from '../../styles';
 import ListRow from '../lists/ListRow';
 import MediaImage from '../media/MediaImage';
@@ -8,6 +9,7 @@ import IconTile from '../ui/IconTile';
 
 export default function ContinueCard({ lesson, onPress }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const styles = useStyles();
   const position = t('lessons.slidePosition', {
     number: lesson.slideIndex + 1,
@@ -29,7 +31,7 @@ export default function ContinueCard({ lesson, onPress }) {
             style={styles.thumbnail}
           />
         }
-        trailing={<IconTile round icon="play" />}
+        trailing={!isNarrow && <IconTile round icon="play" />}
         hasChevron={false}
         onPress={onPress}
         style={styles.row}

@@ -32,7 +32,7 @@ export default function MetricCard({ icon, tone, overline, value, label, onPress
           <AppText variant="title">{value}</AppText>
         )}
       </View>
-      <AppText variant="secondary" color="muted" numberOfLines={3}>
+      <AppText variant="secondary" color="muted" numberOfLines={2}>
         {label}
       </AppText>
     </Card>

@@ -2,17 +2,20 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { createThemedStyles } from '../../styles';
 import MetricCard from './MetricCard';
 
-const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
+// At the default text size. Below it, a Greek word is wider than its card.
+const MIN_TWO_COLUMN_WIDTH = 320;
 
 export default function MetricGrid({ week, onListPress, onItemPress, onStreakPress }) {
   const { t } = useTranslation();
-  const { formatNumber, formatShortDate } = useFormatters();
-  const { fontScale } = useWindowDimensions();
+  const { formatNumber, formatPattern } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const styles = useStyles();
-  const cellStyle = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? styles.fullCell : styles.halfCell;
+  const cellStyle = width / fontScale < MIN_TWO_COLUMN_WIDTH ? styles.fullCell : styles.halfCell;
   const { nextDeadline } = week;
 
   function getCountProps(metricName, count, tone) {
@@ -29,7 +32,7 @@ export default function MetricGrid({ week, onListPress, onItemPress, onStreakPre
     }
     return {
       tone: 'error',
-      value: formatShortDate(nextDeadline.dueAt),
+      value: formatPattern(nextDeadline.dueAt, isNarrow ? 'd MMM' : 'EEE d MMM'),
       label: nextDeadline.title,
       onPress: () => onItemPress(nextDeadline),
     };

@@ -2,6 +2,7 @@ import { isPast } from 'date-fns/isPast';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import DateTile from '../labs/DateTile';
 import ListRow from '../lists/ListRow';
 import StatusBadge from '../ui/StatusBadge';
@@ -16,7 +17,14 @@ const ITEM_ICONS = {
 export default function WeekItemRow({ item, onPress }) {
   const { t } = useTranslation();
   const { formatDueDate, formatInlineDueDate } = useFormatters();
-  const rowProps = { title: item.title, subtitle: item.courseTitle, onPress };
+  const isNarrow = useIsNarrowLayout();
+  const rowProps = {
+    title: item.title,
+    subtitle: item.courseTitle,
+    subtitleLineCount: 1,
+    hasChevron: !isNarrow,
+    onPress,
+  };
 
   if (item.completedAt) {
     return (

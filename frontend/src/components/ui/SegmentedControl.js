@@ -1,10 +1,12 @@
 import { Pressable, View } from 'react-native';
 
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { createThemedStyles } from '../../styles';
 import AppText from './AppText';
 
 /** A single choice among `options` (`[{value, label, accessibilityLabel?}]`). */
 export default function SegmentedControl({ label, options, value, onChange, style }) {
+  const isNarrow = useIsNarrowLayout();
   const styles = useStyles();
 
   return (
@@ -26,6 +28,7 @@ export default function SegmentedControl({ label, options, value, onChange, styl
                 weight="semibold"
                 align="center"
                 color={isSelected ? 'text' : 'muted'}
+                style={isNarrow && styles.narrowLabel}
               >
                 {option.label}
               </AppText>
@@ -48,5 +51,7 @@ const useStyles = createThemedStyles((theme) => ({
   touchTarget: { flexGrow: 1, minWidth: 54, minHeight: theme.minTouchSize, padding: 3 },
   pressed: { opacity: theme.pressedOpacity },
   segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 5, borderRadius: 9 },
+  // Three Greek labels then fit one row at 320 points.
+  narrowLabel: { fontSize: 13 },
   selectedSegment: { backgroundColor: theme.colors.raisedSurface, boxShadow: theme.shadows.card },
 }));

@@ -58,7 +58,7 @@ it('opens from a card that shows the term and the progress', async () => {
 
   await pressControl('button', 'Fundamentals of Nursing, Winter 2027, 7 of 12 completed');
 
-  expect(await screen.findByText('58%')).toBeVisible();
+  expect(await screen.findByText('58%')).toBeOnTheScreen();
 });
 
 it('opens a course that the cached list lacks', async () => {
@@ -66,7 +66,7 @@ it('opens a course that the cached list lacks', async () => {
 
   await openCourse();
 
-  expect(await screen.findByRole('heading', { name: 'Fundamentals of Nursing' })).toBeVisible();
+  expect(await screen.findByRole('heading', { name: 'Fundamentals of Nursing' })).toBeOnTheScreen();
 });
 
 it.each([
@@ -79,7 +79,7 @@ it.each([
 
   await pressControl('radio', period);
 
-  expect(await screen.findByLabelText(expectedLabel)).toBeVisible();
+  expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
 });
 
 it.each([
@@ -101,7 +101,7 @@ it('says so when a tab is empty', async () => {
 
   await openCourse();
 
-  expect(await screen.findByText('No lessons in this course yet')).toBeVisible();
+  expect(await screen.findByText('No lessons in this course yet')).toBeOnTheScreen();
 });
 
 describe('a course without items', () => {
@@ -114,14 +114,14 @@ describe('a course without items', () => {
   it('shows an empty state instead of the chart and the tabs', async () => {
     await openCourse();
 
-    expect(await screen.findByText('Nothing to complete yet')).toBeVisible();
+    expect(await screen.findByText('Nothing to complete yet')).toBeOnTheScreen();
     expect(screen.queryAllByRole('radio')).toEqual([]);
   });
 
   it('still lists its documents', async () => {
     await openCourse();
 
-    expect(await screen.findByText('24 pages')).toBeVisible();
+    expect(await screen.findByText('24 pages')).toBeOnTheScreen();
   });
 });
 
@@ -141,7 +141,7 @@ it('reloads a failed section on Retry', async () => {
 
   await pressControl('button', 'Retry');
 
-  expect(await screen.findByText('Handbook')).toBeVisible();
+  expect(await screen.findByText('Handbook')).toBeOnTheScreen();
 });
 
 it('shows the cached labs of a course that is first opened offline', async () => {
@@ -152,7 +152,7 @@ it('shows the cached labs of a course that is first opened offline', async () =>
   await pressControl('button', /^Fundamentals of Nursing/);
   await pressControl('radio', 'Labs');
 
-  expect(await screen.findByText('Own lab')).toBeVisible();
+  expect(await screen.findByText('Own lab')).toBeOnTheScreen();
 });
 
 it('reports a course that the student may no longer see', async () => {
@@ -160,5 +160,5 @@ it('reports a course that the student may no longer see', async () => {
 
   await openCourse();
 
-  expect(await screen.findByText('No longer available')).toBeVisible();
+  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
 });

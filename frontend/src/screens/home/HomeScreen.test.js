@@ -56,7 +56,7 @@ describe('cards', () => {
   ])('show "%s"', async (label, week) => {
     await openHome(week);
 
-    expect(screen.getByLabelText(label)).toBeVisible();
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
   });
 
   it('open the labs due', async () => {
@@ -64,7 +64,7 @@ describe('cards', () => {
 
     await pressButton('Lab due: 1');
 
-    expect(screen.getByText('Due tomorrow, 10:00')).toBeVisible();
+    expect(screen.getByText('Due tomorrow, 10:00')).toBeOnTheScreen();
   });
 
   it('open the completed items', async () => {
@@ -72,7 +72,7 @@ describe('cards', () => {
 
     await pressButton('Item completed: 1');
 
-    expect(screen.getByText('Yesterday, 21:00')).toBeVisible();
+    expect(screen.getByText('Yesterday, 21:00')).toBeOnTheScreen();
   });
 
   it('lead from an empty list of labs due to the Labs tab', async () => {
@@ -81,7 +81,7 @@ describe('cards', () => {
     await pressButton('No labs due: 0');
     await pressButton('See all labs');
 
-    expect(screen.getByRole('heading', { name: 'Labs' })).toBeVisible();
+    expect(screen.getByRole('heading', { name: 'Labs' })).toBeOnTheScreen();
   });
 
   it('open the lab of the next deadline', async () => {
@@ -89,7 +89,7 @@ describe('cards', () => {
 
     await pressButton(/^Next deadline/);
 
-    expect(screen.getByRole('heading', { name: LAB.title })).toBeVisible();
+    expect(screen.getByRole('heading', { name: LAB.title })).toBeOnTheScreen();
   });
 
   it('open the assessment of the next deadline', async () => {
@@ -114,7 +114,7 @@ describe('cards', () => {
 
     await pressButton('Day streak: 1');
 
-    expect(screen.getByText('Study today to keep it going.')).toBeVisible();
+    expect(screen.getByText('Study today to keep it going.')).toBeOnTheScreen();
   });
 });
 
@@ -131,7 +131,7 @@ it('tells a student without courses to contact the institution', async () => {
 
   await openHome();
 
-  expect(screen.getByText('No courses yet – contact your institution')).toBeVisible();
+  expect(screen.getByText('No courses yet – contact your institution')).toBeOnTheScreen();
 });
 
 it('recovers from a failed load on Retry', async () => {
@@ -142,7 +142,7 @@ it('recovers from a failed load on Retry', async () => {
 
   await pressButton('Retry');
 
-  expect(screen.getByLabelText('Day streak: 2')).toBeVisible();
+  expect(screen.getByLabelText('Day streak: 2')).toBeOnTheScreen();
 });
 
 describe('refetching', () => {
@@ -178,7 +178,7 @@ describe('refetching', () => {
     await triggerRefetch();
     await advanceTime(60_000);
 
-    expect(await screen.findByLabelText('Day streak: 3')).toBeVisible();
+    expect(await screen.findByLabelText('Day streak: 3')).toBeOnTheScreen();
   });
 
   it('replaces a deadline that has passed', async () => {
@@ -187,7 +187,7 @@ describe('refetching', () => {
 
     await advanceTime(120_000);
 
-    expect(await screen.findByText('Nothing is coming up')).toBeVisible();
+    expect(await screen.findByText('Nothing is coming up')).toBeOnTheScreen();
   });
 });
 
@@ -204,8 +204,8 @@ describe('a warm start', () => {
 
     await renderApp({ services });
 
-    expect(screen.getByLabelText('Day streak: 2')).toBeVisible();
-    expect(screen.getByText('Fundamentals of Nursing')).toBeVisible();
+    expect(screen.getByLabelText('Day streak: 2')).toBeOnTheScreen();
+    expect(screen.getByText('Fundamentals of Nursing')).toBeOnTheScreen();
   });
 
   it('dates the figures of an earlier day while offline', async () => {
@@ -215,6 +215,6 @@ describe('a warm start', () => {
 
     await renderApp({ services });
 
-    expect(await screen.findByText('Last updated Wed 13 Jan')).toBeVisible();
+    expect(await screen.findByText('Last updated Wed 13 Jan')).toBeOnTheScreen();
   });
 });

@@ -12,7 +12,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { createThemedStyles, getCourseAppearance } from '../../styles';
 
 function joinDetails(...details) {
-  return details.filter(Boolean).join(' · ');
+  return details.filter(Boolean).join('\u00A0· ');
 }
 
 export default function SearchResults({ searchText }) {

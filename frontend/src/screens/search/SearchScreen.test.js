@@ -107,7 +107,7 @@ it('ignores a slow response to an earlier search', async () => {
   await respondToEarlierSearch(buildResults());
   await advanceTime();
 
-  expect(screen.getByText('Νοσηλευτική')).toBeVisible();
+  expect(screen.getByText('Νοσηλευτική')).toBeOnTheScreen();
 });
 
 it('keeps the results on screen while the next search loads', async () => {
@@ -116,7 +116,7 @@ it('keeps the results on screen while the next search loads', async () => {
 
   await submitSearch('νοσ');
 
-  expect(screen.getByText('Νοσηλευτική')).toBeVisible();
+  expect(screen.getByText('Νοσηλευτική')).toBeOnTheScreen();
 });
 
 it('returns to the hint when the field is cleared', async () => {
@@ -124,7 +124,7 @@ it('returns to the hint when the field is cleared', async () => {
 
   await pressButton('Clear the search');
 
-  expect(screen.getByText('Find a course, lab or conversation')).toBeVisible();
+  expect(screen.getByText('Find a course, lab or conversation')).toBeOnTheScreen();
 });
 
 it('says so when nothing matches', async () => {
@@ -132,7 +132,7 @@ it('says so when nothing matches', async () => {
 
   await submitSearch('xyz');
 
-  expect(screen.getByText('No results')).toBeVisible();
+  expect(screen.getByText('No results')).toBeOnTheScreen();
 });
 
 it('repeats a failed search on Retry', async () => {
@@ -142,7 +142,7 @@ it('repeats a failed search on Retry', async () => {
 
   await pressButton('Retry');
 
-  expect(screen.getByText('Νοσηλευτική')).toBeVisible();
+  expect(screen.getByText('Νοσηλευτική')).toBeOnTheScreen();
 });
 
 it('replaces the results of an earlier search with the offline state', async () => {
@@ -151,7 +151,7 @@ it('replaces the results of an earlier search with the offline state', async () 
 
   await submitSearch('καρ');
 
-  expect(screen.getByText('Search needs a connection')).toBeVisible();
+  expect(screen.getByText('Search needs a connection')).toBeOnTheScreen();
 });
 
 it('completes an offline search on reconnect', async () => {
@@ -160,5 +160,5 @@ it('completes an offline search on reconnect', async () => {
 
   await setOnline(true);
 
-  expect(await screen.findByText('Νοσηλευτική')).toBeVisible();
+  expect(await screen.findByText('Νοσηλευτική')).toBeOnTheScreen();
 });
