@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { useImageAspectRatio } from '../../hooks/useImageAspectRatio';
 import { createThemedStyles } from '../../styles';
 import AppText from '../ui/AppText';
 import IconButton from '../ui/IconButton';
 import CaptionStrip from './CaptionStrip';
 import NarrationNotice from './NarrationNotice';
 import RotatedView, { ROTATED_STYLE } from './RotatedView';
-import SlideView from './SlideView';
+import SlideView, { DEFAULT_SLIDE_ASPECT_RATIO } from './SlideView';
 import TransportButtons from './TransportButtons';
 
 /** Shows the slide along the screen's long side. `player` is the result of useLessonPlayer. */
@@ -18,7 +19,8 @@ export default function FullScreenLayout({ player, onExit }) {
   const { width, height } = useWindowDimensions();
   const styles = useStyles();
   const { slide, slideNumber, slideCount } = player;
-  const isRotated = height > width;
+  const aspectRatio = useImageAspectRatio(slide.imageKey) ?? DEFAULT_SLIDE_ASPECT_RATIO;
+  const isRotated = height > width && aspectRatio > 1;
   const controlStyle = isRotated && ROTATED_STYLE;
 
   return (

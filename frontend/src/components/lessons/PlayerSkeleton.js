@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { createThemedStyles, useAppTheme } from '../../styles';
 import Skeleton from '../ui/Skeleton';
 import SkeletonGroup from '../ui/SkeletonGroup';
+import { DEFAULT_SLIDE_ASPECT_RATIO } from './SlideView';
 
 const BUTTON_SIZES = [36, 36, 64, 36, 36];
 
@@ -32,7 +33,7 @@ export default function PlayerSkeleton() {
 const useStyles = createThemedStyles((theme) => ({
   screen: { flex: 1 },
   slideFrame: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
-  slide: { aspectRatio: 4 / 3 },
+  slide: { aspectRatio: DEFAULT_SLIDE_ASPECT_RATIO },
   controls: {
     gap: theme.spacing.lg,
     paddingHorizontal: theme.spacing.lg,

@@ -13,6 +13,7 @@ import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
 import RotatedView from './RotatedView';
 
+export const DEFAULT_SLIDE_ASPECT_RATIO = 4 / 3;
 const SWIPE_ACTIVATION_DISTANCE = 24;
 const MIN_SWIPE_DISTANCE = 60;
 

@@ -9,11 +9,10 @@ import StackScreen from '../ui/StackScreen';
 import CaptionStrip from './CaptionStrip';
 import NarrationNotice from './NarrationNotice';
 import SeekBar from './SeekBar';
-import SlideView from './SlideView';
+import SlideView, { DEFAULT_SLIDE_ASPECT_RATIO } from './SlideView';
 import TransportButtons from './TransportButtons';
 
 const SPEEDS = [0.75, 1, 1.25, 1.5, 2];
-const TYPICAL_SLIDE_ASPECT_RATIO = 4 / 3;
 
 /** `player` is the result of useLessonPlayer. */
 export default function StandardLayout({ title, player, onAsk, onEnterFullScreen }) {
@@ -41,7 +40,7 @@ export default function StandardLayout({ title, player, onAsk, onEnterFullScreen
         slideNumber={slideNumber}
         onPrevious={player.showPreviousSlide}
         onNext={player.finishSlide}
-        style={[styles.slide, { flexBasis: width / TYPICAL_SLIDE_ASPECT_RATIO }]}
+        style={[styles.slide, { flexBasis: width / DEFAULT_SLIDE_ASPECT_RATIO }]}
       />
       <NarrationNotice
         status={player.narrationStatus}

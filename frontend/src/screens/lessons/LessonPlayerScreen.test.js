@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { server, setOnline } from '../../../testing';
@@ -95,6 +96,16 @@ it('continues the narration in full screen', async () => {
 
   expect(screen.getByRole('button', { name: 'Exit full screen' })).toBeOnTheScreen();
   expect(audio.players).toMatchObject([{ playing: true }]);
+});
+
+it('leaves only full screen on the back button', async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderLessonPlayer();
+  await pressButton('Full screen');
+
+  await act(async () => addBackListener.mock.calls.some(([, listener]) => listener()));
+
+  expect(screen.getByRole('button', { name: 'Full screen' })).toBeOnTheScreen();
 });
 
 describe('after the last slide', () => {
