@@ -45,6 +45,12 @@ it.each(['Give 5 mg now', 'Give **5** mg now'])('binds the unit in %j', async (m
   expect(screen.getByText('Give 5\u00A0mg now', EXACT_WHITESPACE)).toBeOnTheScreen();
 });
 
+it('keeps a range on one line', async () => {
+  await renderWithProviders(<MarkdownText markdown="2–3 cm" />);
+
+  expect(screen.getByText('2–\u20603\u00A0cm', EXACT_WHITESPACE)).toBeOnTheScreen();
+});
+
 it('reports the zero-based index of a pressed citation', async () => {
   const handleCitationPress = jest.fn();
   await renderWithProviders(

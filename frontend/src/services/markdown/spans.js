@@ -17,6 +17,8 @@ const SPACE_IN_QUANTITY = new RegExp(
   'g',
 );
 const WORD_START = new RegExp(String.raw`^(?:${LETTER}|\d)`);
+const RANGE_DASH = /(?<=\d)–(?=\d)/g;
+const WORD_JOINER = '\u2060';
 
 export const NO_BREAK_SPACE = '\u00A0';
 
@@ -73,7 +75,7 @@ export function joinSpans(spans) {
     .join('');
 }
 
-/** Makes the space between a number and its unit non-breaking, also across two spans. */
+/** Prevents a line break inside a range, or before a number's unit, which may be in the next span. */
 export function bindNumbersToUnits(spans) {
   const boundText = spans
     .map((span) => span.text)
@@ -83,6 +85,7 @@ export function bindNumbersToUnits(spans) {
   return spans.map((span) => {
     const startIndex = endIndex;
     endIndex += span.text.length;
-    return { ...span, text: boundText.slice(startIndex, endIndex) };
+    const text = boundText.slice(startIndex, endIndex).replace(RANGE_DASH, `–${WORD_JOINER}`);
+    return { ...span, text };
   });
 }
