@@ -28,6 +28,10 @@
       textarea {
         outline: none;
       }
+      /* A phone's multiline field starts at one line and grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       @media (min-width: 600px) {
         body {
           width: 390px;

@@ -4,7 +4,6 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
 
 import {
   fetchConversation,
@@ -13,10 +12,9 @@ import {
   fetchSuggestions,
   postFeedback,
 } from '../api/conversations';
-import { useStudentSession } from '../context/SessionProvider';
 import { flattenPages, updatePages } from '../services/tutor/pages';
 import { applyWrites } from '../services/writeDefinitions';
-import { defineWrite, useQueuedWrite } from './writeQueue';
+import { defineWrite, usePendingWrites, useQueuedWrite } from './writeQueue';
 
 export const conversationKeys = {
   all: ['conversations'],
@@ -44,8 +42,7 @@ const feedbackWrite = defineWrite({
 
 /** A cursor-paged query whose `data` is the flat list of items, with pending writes applied. */
 function usePagedQuery({ queryKey, fetchPage, enabled }) {
-  const { writeQueue } = useStudentSession();
-  const writes = useSyncExternalStore(writeQueue.subscribeToChanges, writeQueue.getPendingWrites);
+  const writes = usePendingWrites();
   return useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage({ cursor: pageParam }),

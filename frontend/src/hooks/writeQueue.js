@@ -8,7 +8,7 @@ import { applyWrites, getWriteDefinition } from '../services/writeDefinitions';
 
 export { defineWrite } from '../services/writeDefinitions';
 
-function usePendingWrites() {
+export function usePendingWrites() {
   const { writeQueue } = useStudentSession();
   return useSyncExternalStore(writeQueue.subscribeToChanges, writeQueue.getPendingWrites);
 }

@@ -7,6 +7,7 @@ import { useScrollIntoView } from '../../hooks/useScrollIntoView';
 import { loadNextPage } from '../../services/tutor/pages';
 import { createThemedStyles } from '../../styles';
 import IconButton from '../ui/IconButton';
+import Notice from '../ui/Notice';
 import NextPageStatus from './NextPageStatus';
 import TurnView from './TurnView';
 
@@ -78,6 +79,11 @@ export default function TurnList({ turns, pendingQuestionId, pagedQuery, ...turn
         onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         onEndReached={() => loadNextPage(pagedQuery)}
+        ListEmptyComponent={
+          <Notice tone="neutral" icon="eye-off-outline" style={styles.emptyNotice}>
+            {t('tutor.emptyThread')}
+          </Notice>
+        }
         ListFooterComponent={<NextPageStatus query={pagedQuery} />}
         ListFooterComponentStyle={styles.footer}
         style={styles.list}
@@ -106,6 +112,7 @@ const useStyles = createThemedStyles((theme) => ({
   container: { flex: 1 },
   // Only as tall as its content, so that a short thread starts at the top.
   list: { flexGrow: 0 },
+  emptyNotice: { marginHorizontal: theme.spacing.lg },
   footer: { minHeight: theme.spacing.md },
   filler: { flex: 1 },
   jumpButton: {

@@ -138,6 +138,14 @@ describe('the thread', () => {
     },
   );
 
+  it('explains why it can be empty', async () => {
+    stubConversation([]);
+
+    await renderChat();
+
+    expect(screen.getByText(/hidden while you retake it/)).toBeVisible();
+  });
+
   it('is readable after a restart offline', async () => {
     const { services, unmount } = await renderAnswer();
     unmount();
