@@ -10,9 +10,8 @@ const PAGE_GAP = 10;
 const DOUBLE_CLICK_SCALE = 2;
 
 /** Returns `{pdf, aspectRatio}` once loaded. Every page is laid out in the first page's shape. */
-function usePdfDocument({ uri, onLoad, onError }) {
+function usePdfDocument({ uri, onError }) {
   const [pdfDocument, setPdfDocument] = useState(null);
-  const handleLoad = useEffectEvent((pageCount) => onLoad?.(pageCount));
   const handleError = useEffectEvent((error) => onError?.(error));
 
   useEffect(() => {
@@ -22,7 +21,6 @@ function usePdfDocument({ uri, onLoad, onError }) {
       const pdf = await loadingTask.promise;
       const { width, height } = (await pdf.getPage(1)).getViewport({ scale: 1 });
       setPdfDocument({ uri, pdf, aspectRatio: width / height });
-      handleLoad(pdf.numPages);
     }
 
     loadDocument().catch((error) => {
@@ -101,23 +99,12 @@ function PdfPageList({ pdf, aspectRatio, layout, page, scale, onPageChange, onEr
 }
 
 /** The app's `PdfView` on pdf.js. A double click stands in for the pinch gesture. */
-export default function PdfView({
-  uri,
-  page = 1,
-  scale = 1,
-  onPageChange,
-  onLoad,
-  onError,
-  style,
-}) {
-  const pdfDocument = usePdfDocument({ uri, onLoad, onError });
+export default function PdfView({ uri, page = 1, scale = 1, onPageChange, onError }) {
+  const pdfDocument = usePdfDocument({ uri, onError });
   const [layout, setLayout] = useState(null);
 
   return (
-    <View
-      style={[styles.container, style]}
-      onLayout={(event) => setLayout(event.nativeEvent.layout)}
-    >
+    <View style={styles.container} onLayout={(event) => setLayout(event.nativeEvent.layout)}>
       {pdfDocument && layout?.width > 0 && (
         <PdfPageList
           pdf={pdfDocument.pdf}

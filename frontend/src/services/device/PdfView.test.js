@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Pdf from 'react-native-pdf';
 
 import PdfView from './PdfView';
@@ -16,8 +16,36 @@ it('opens the file at the given page', () => {
 
 it('reports the visible page', () => {
   const handlePageChange = jest.fn();
+  const { onPageChanged } = renderPdf({ onPageChange: handlePageChange });
 
-  renderPdf({ onPageChange: handlePageChange }).onPageChanged(3, 12);
+  act(() => onPageChanged(3, 12));
 
   expect(handlePageChange).toHaveBeenCalledWith(3);
+});
+
+it('keeps the native page prop while the student scrolls', () => {
+  const { onPageChanged } = renderPdf({ page: 12 });
+
+  act(() => onPageChanged(3, 12));
+
+  expect(Pdf.mock.lastCall[0].page).toBe(12);
+});
+
+it('zooms on the visible page', () => {
+  const { onPageChanged } = renderPdf({ page: 12 });
+  act(() => onPageChanged(3, 12));
+
+  screen.rerender(<PdfView uri="file:///a.pdf" page={12} scale={2} />);
+
+  expect(Pdf.mock.lastCall[0]).toMatchObject({ page: 3, scale: 2 });
+});
+
+it('does not shrink below its initial height', () => {
+  renderPdf();
+
+  fireEvent(screen.getByTestId('pdf-frame'), 'layout', {
+    nativeEvent: { layout: { height: 480 } },
+  });
+
+  expect(screen.getByTestId('pdf-frame')).toHaveStyle({ minHeight: 480 });
 });
