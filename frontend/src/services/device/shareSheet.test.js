@@ -19,16 +19,14 @@ it('shares a file that holds the JSON', async () => {
   expect(sharedText).toBe(EXPORT.json);
 });
 
-it('removes the file afterwards', async () => {
+it('keeps the file for the receiving app after the share sheet closes', async () => {
   await shareSheet.shareJsonFile(EXPORT);
 
-  expect(await fileStore.listFileNames()).toEqual([]);
+  expect(await fileStore.listFileNames()).toEqual([EXPORT.fileName]);
 });
 
-it('removes the file when sharing fails', async () => {
+it('rejects when sharing fails', async () => {
   shareAsync.mockRejectedValueOnce(new Error('No activity found'));
 
   await expect(shareSheet.shareJsonFile(EXPORT)).rejects.toThrow('No activity found');
-
-  expect(await fileStore.listFileNames()).toEqual([]);
 });
