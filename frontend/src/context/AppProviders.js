@@ -4,6 +4,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import AppThemeProvider from './AppThemeProvider';
 import AudioProvider from './AudioProvider';
+import ModalBackgroundProvider from './ModalBackgroundProvider';
 import ServicesProvider from './ServicesProvider';
 import SessionProvider from './SessionProvider';
 import SnackbarProvider from './SnackbarProvider';
@@ -19,7 +20,9 @@ export default function AppProviders({ services, children }) {
               <AppThemeProvider>
                 <SnackbarProvider>
                   <StudentDataProvider>
-                    <AudioProvider>{children}</AudioProvider>
+                    <AudioProvider>
+                      <ModalBackgroundProvider>{children}</ModalBackgroundProvider>
+                    </AudioProvider>
                   </StudentDataProvider>
                 </SnackbarProvider>
               </AppThemeProvider>

@@ -4,6 +4,7 @@ import { useAttemptOutcomes } from '../hooks/attempts';
 import { useBriefingPrefetch, useLiveLabUpdates } from '../hooks/labSync';
 import { useAccountLanguageSync } from '../hooks/profile';
 import { useQuestionResend } from '../hooks/questionOutbox';
+import { useOfflineAnnouncement } from '../hooks/useOfflineAnnouncement';
 import { useRefusedWriteMessages } from '../hooks/writeQueue';
 import { useSession } from './SessionProvider';
 
@@ -15,6 +16,7 @@ function StudentEffects() {
   useLiveLabUpdates();
   useQuestionResend();
   useAttemptOutcomes();
+  useOfflineAnnouncement();
   return null;
 }
 

@@ -2,8 +2,9 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { createThemedStyles, useAppTheme } from '../../styles';
-import AppText from '../ui/AppText';
+import AppText, { MAX_FONT_SCALE } from '../ui/AppText';
 
 /** A labelled react-hook-form field with its validation message. `tone` colours the border. */
 export default function TextField({
@@ -18,6 +19,7 @@ export default function TextField({
   const { ref, value, onChange, onBlur } = field;
   const theme = useAppTheme();
   const styles = useStyles();
+  useVoiceOverAnnouncement(fieldState.error?.message);
 
   return (
     <View style={styles.field}>
@@ -30,6 +32,7 @@ export default function TextField({
         mode="outlined"
         outlineColor={theme.tones[tone].color}
         aria-label={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         value={value}
         error={fieldState.invalid}
         activeOutlineColor={theme.tones[tone].color}

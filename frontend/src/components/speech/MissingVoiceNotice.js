@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { createThemedStyles } from '../../styles';
 import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
@@ -10,13 +11,15 @@ import IconButton from '../ui/IconButton';
 export default function MissingVoiceNotice({ language, onDismiss, style }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const title = t(`speech.voiceMissing.title.${language}`);
+  useVoiceOverAnnouncement(title);
 
   return (
     <View style={[styles.notice, style]}>
       <Icon name="volume-mute-outline" color="warning" />
       <View accessible role="alert" aria-live="polite" style={styles.text}>
         <AppText variant="secondary" weight="semibold" color="warning" maxFontSizeMultiplier={1.4}>
-          {t(`speech.voiceMissing.title.${language}`)}
+          {title}
         </AppText>
         <AppText variant="secondary" color="warning" maxFontSizeMultiplier={1.4}>
           {t(Platform.OS === 'ios' ? 'speech.voiceMissing.ios' : 'speech.voiceMissing.android')}

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../styles';
+import AppModal from './AppModal';
 import AppText from './AppText';
 import Button from './Button';
 import ButtonRow from './ButtonRow';
@@ -39,46 +39,43 @@ export default function ConfirmDialog({
   const maxHeight = frame.height - insets.top - marginBottom - 2 * MARGIN;
 
   return (
-    <Portal>
-      <Modal
-        visible={visible}
-        dismissable={!isConfirming}
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel={t('common.dismiss')}
-        style={[styles.wrapper, { marginBottom }]}
-        contentContainerStyle={styles.surface}
-      >
-        <View role="dialog" aria-label={title} style={[styles.dialog, { maxHeight }]}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.description}>
-            {icon && <IconTile round icon={icon} tone={destructive ? 'error' : 'primary'} />}
-            <AppText role="heading" variant="heading" weight="bold">
-              {title}
-            </AppText>
-            {message ? (
-              <AppText variant="secondary" color="muted">
-                {message}
-              </AppText>
-            ) : null}
-          </ScrollView>
-          {children}
-          <ButtonRow style={styles.buttons}>
-            <Button
-              variant="outlined"
-              label={cancelLabel ?? t('common.cancel')}
-              disabled={isConfirming}
-              onPress={() => onDismiss()}
-            />
-            <Button
-              variant={destructive ? 'destructive' : 'filled'}
-              label={confirmLabel}
-              disabled={isConfirmDisabled}
-              loading={isConfirming}
-              onPress={() => onConfirm()}
-            />
-          </ButtonRow>
-        </View>
-      </Modal>
-    </Portal>
+    <AppModal
+      visible={visible}
+      dismissable={!isConfirming}
+      onDismiss={onDismiss}
+      label={title}
+      style={[styles.wrapper, { marginBottom }]}
+      contentContainerStyle={styles.surface}
+      dialogStyle={[styles.dialog, { maxHeight }]}
+    >
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.description}>
+        {icon && <IconTile round icon={icon} tone={destructive ? 'error' : 'primary'} />}
+        <AppText role="heading" variant="heading" weight="bold">
+          {title}
+        </AppText>
+        {message ? (
+          <AppText variant="secondary" color="muted">
+            {message}
+          </AppText>
+        ) : null}
+      </ScrollView>
+      {children}
+      <ButtonRow style={styles.buttons}>
+        <Button
+          variant="outlined"
+          label={cancelLabel ?? t('common.cancel')}
+          disabled={isConfirming}
+          onPress={() => onDismiss()}
+        />
+        <Button
+          variant={destructive ? 'destructive' : 'filled'}
+          label={confirmLabel}
+          disabled={isConfirmDisabled}
+          loading={isConfirming}
+          onPress={() => onConfirm()}
+        />
+      </ButtonRow>
+    </AppModal>
   );
 }
 

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../styles';
 import ListRow from '../lists/ListRow';
+import AppModal from './AppModal';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconButton from './IconButton';
@@ -53,36 +53,29 @@ export default function OptionSheet({ visible, title, options, value, onSelect, 
   }
 
   return (
-    <Portal>
-      <Modal
-        visible={visible}
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel={t('common.dismiss')}
-        style={styles.wrapper}
-        contentContainerStyle={styles.surface}
-      >
-        <View
-          role="dialog"
-          aria-label={title}
-          style={{ maxHeight: frame.height * MAX_HEIGHT_FRACTION, paddingBottom: insets.bottom }}
-        >
-          <View style={styles.header}>
-            <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton
-              icon="close"
-              color="muted"
-              label={t('common.close')}
-              onPress={() => onDismiss()}
-            />
-          </View>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.options}>
-            {options.map(renderOption)}
-          </ScrollView>
-        </View>
-      </Modal>
-    </Portal>
+    <AppModal
+      visible={visible}
+      onDismiss={onDismiss}
+      label={title}
+      style={styles.wrapper}
+      contentContainerStyle={styles.surface}
+      dialogStyle={{ maxHeight: frame.height * MAX_HEIGHT_FRACTION, paddingBottom: insets.bottom }}
+    >
+      <View style={styles.header}>
+        <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+          {title}
+        </AppText>
+        <IconButton
+          icon="close"
+          color="muted"
+          label={t('common.close')}
+          onPress={() => onDismiss()}
+        />
+      </View>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.options}>
+        {options.map(renderOption)}
+      </ScrollView>
+    </AppModal>
   );
 }
 

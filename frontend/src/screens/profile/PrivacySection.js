@@ -7,6 +7,7 @@ import RowGroup from '../../components/lists/RowGroup';
 import SectionHeading from '../../components/lists/SectionHeading';
 import { useExportData } from '../../hooks/profile';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { useAppTheme } from '../../styles';
 
 const EXPORT_TONES = { idle: 'primary', working: 'primary', failed: 'error', offline: 'neutral' };
@@ -24,6 +25,7 @@ export default function PrivacySection() {
   const dataExport = useExportData();
   const exportState = getExportState(dataExport, useIsOnline());
   const canExport = exportState === 'idle' || exportState === 'failed';
+  useVoiceOverAnnouncement(exportState === 'failed' ? t('profile.export.failed') : null);
 
   return (
     <>
