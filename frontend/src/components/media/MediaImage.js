@@ -10,6 +10,9 @@ import Skeleton from '../ui/Skeleton';
 import SkeletonGroup from '../ui/SkeletonGroup';
 import Touchable from '../ui/Touchable';
 
+// Android decodes a local image at the size of its view, which would blur it when zoomed.
+const ZOOM_RESIZE_MULTIPLIER = 2;
+
 /**
  * An image from the media cache. `style` must give it a size, such as a width and an aspect ratio.
  * With `isThumbnail`, a failure shows only an icon, so that the image can be inside a button.
@@ -48,6 +51,7 @@ export default function MediaImage({
         aria-label={label}
         source={{ uri }}
         resizeMode={resizeMode}
+        resizeMultiplier={isThumbnail ? 1 : ZOOM_RESIZE_MULTIPLIER}
         onError={() => setUnreadableUri(uri)}
         style={StyleSheet.absoluteFill}
       />
