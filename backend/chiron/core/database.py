@@ -36,6 +36,8 @@ def get_engine() -> AsyncEngine:
         pool_size=get_database_settings().database_pool_size,
         max_overflow=0,
         pool_pre_ping=True,
+        # The last connection used is the likeliest to have a statement prepared and planned.
+        pool_use_lifo=True,
         hide_parameters=True,
         connect_args={"connect_timeout": 5, "options": "-c timezone=UTC"},
     )

@@ -1,7 +1,7 @@
 from datetime import UTC, datetime
 from typing import Annotated
 
-from pydantic import AwareDatetime, BaseModel, ConfigDict, Field, field_validator
+from pydantic import AliasGenerator, AwareDatetime, BaseModel, ConfigDict, Field, field_validator
 from pydantic.alias_generators import to_camel
 
 Title = Annotated[str, Field(min_length=1, max_length=200)]
@@ -13,12 +13,19 @@ Timestamp = Annotated[
 
 class ResponseSchema(BaseModel):
     model_config = ConfigDict(
-        alias_generator=to_camel,
+        # A validation alias would cost a failed attribute lookup for each field of each row.
+        alias_generator=AliasGenerator(serialization_alias=to_camel),
         validate_by_name=True,
         serialize_by_alias=True,
         from_attributes=True,
         json_schema_serialization_defaults_required=True,
     )
+
+
+class StoredSchema(ResponseSchema):
+    """Part of a response that is also stored as JSON, and so is read back from camelCase."""
+
+    model_config = ConfigDict(alias_generator=to_camel)
 
 
 class RequestSchema(BaseModel):

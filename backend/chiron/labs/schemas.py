@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, StrictBool
 
-from chiron.core.schemas import RequestSchema, ResponseSchema, Timestamp
+from chiron.core.schemas import RequestSchema, ResponseSchema, StoredSchema, Timestamp
 from chiron.labs.models import LabStatus
 
 SyncState = Literal["idle", "queued", "running"]
@@ -67,14 +67,14 @@ class CatalogueLabResponse(ResponseSchema):
     withdrawn_at: datetime | None
 
 
-class SyncWarning(ResponseSchema):
+class SyncWarning(StoredSchema):
     """A fault in one lab, which did not stop the sync."""
 
     external_id: str | None
     message: str
 
 
-class SyncResult(ResponseSchema):
+class SyncResult(StoredSchema):
     started_at: datetime
     finished_at: datetime | None = None
     error: str | None = Field(None, description="Why the feed was not read to its end.")

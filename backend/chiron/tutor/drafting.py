@@ -12,7 +12,6 @@ from chiron.tutor.model_client import stream_completion
 from chiron.tutor.models import FinishReason, Message
 from chiron.tutor.prompt import build_prompt
 from chiron.tutor.reasoning import remove_reasoning
-from chiron.tutor.schedule import Schedule, load_schedule
 from chiron.tutor.sources import Source, retrieve_sources
 from chiron.tutor.stopping import wait_until_done_or_stopped
 from chiron.tutor.turns import Turn
@@ -50,19 +49,12 @@ async def generate_draft(turn: Turn) -> Draft:
 async def _run_model(turn: Turn, draft: Draft) -> None:
     try:
         async with asyncio.timeout(get_settings().model_timeout_seconds):
-            retrieval, schedule = await asyncio.gather(retrieve_sources(turn), _read_schedule(turn))
+            retrieval = await retrieve_sources(turn)
             draft.sources = retrieval.sources
-            prompt = build_prompt(turn, retrieval=retrieval, schedule=schedule)
+            prompt = build_prompt(turn, retrieval=retrieval)
             draft.finish_reason = await stream_completion(prompt, handle_text=draft.append_text)
     except TimeoutError as error:
         raise ModelUnavailableError("The answer exceeded MODEL_TIMEOUT_SECONDS.") from error
-
-
-async def _read_schedule(turn: Turn) -> Schedule:
-    async with open_student_transaction(turn.student.id) as session:
-        return await load_schedule(
-            session, course_id=turn.course_id, time_zone=turn.student.time_zone
-        )
 
 
 async def _publish_progress(turn: Turn, draft: Draft, model_task: asyncio.Task[None]) -> None:

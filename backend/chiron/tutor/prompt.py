@@ -29,7 +29,7 @@ CONTROL_TOKEN_START_PATTERN = re.compile(r"<(?=[|｜]|/?[A-Za-z_]+>)|\[(?=/?[A-Z
 REFERENCE_PATTERN = re.compile(r"\[(\d[\d,;–\- ]*)\]")
 
 
-def build_prompt(turn: Turn, *, retrieval: Retrieval, schedule: Schedule) -> list[ChatMessage]:
+def build_prompt(turn: Turn, *, retrieval: Retrieval) -> list[ChatMessage]:
     system_prompt = build_system_prompt(
         style=turn.question.style, locale=turn.student.locale, has_match=retrieval.has_match
     )
@@ -47,7 +47,7 @@ def build_prompt(turn: Turn, *, retrieval: Retrieval, schedule: Schedule) -> lis
         *_build_history_messages(turn.history.exchanges),
         _build_user_message(
             turn.question.text,
-            schedule=_describe_schedule(schedule),
+            schedule=_describe_schedule(turn.schedule),
             sources=sources,
             attachment=_describe_attachment(turn.attachment) if turn.attachment else None,
         ),

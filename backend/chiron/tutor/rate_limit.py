@@ -4,7 +4,7 @@ import math
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,6 +14,24 @@ from chiron.core.settings import get_settings
 from chiron.tutor.models import QuestionUsage
 
 WINDOW = timedelta(hours=1)
+
+SELECT_RECENT_TIME = (
+    select(QuestionUsage.asked_at)
+    .where(
+        QuestionUsage.user_id == bindparam("user_id"), QuestionUsage.expires_at > bindparam("now")
+    )
+    .order_by(QuestionUsage.asked_at.desc())
+    .offset(bindparam("offset"))
+    .limit(1)
+)
+INSERT_USAGE = insert(QuestionUsage)
+UPSERT_USAGE = INSERT_USAGE.on_conflict_do_update(
+    index_elements=[QuestionUsage.answer_id],
+    set_={
+        "asked_at": INSERT_USAGE.excluded.asked_at,
+        "expires_at": INSERT_USAGE.excluded.expires_at,
+    },
+)
 
 
 class RateLimitedError(ApiError):
@@ -28,11 +46,7 @@ async def reserve_question(
     now = get_current_time()
     limit = get_settings().questions_per_hour
     oldest_time_at_limit = await session.scalar(
-        select(QuestionUsage.asked_at)
-        .where(QuestionUsage.user_id == user_id, QuestionUsage.expires_at > now)
-        .order_by(QuestionUsage.asked_at.desc())
-        .offset(limit - 1)
-        .limit(1)
+        SELECT_RECENT_TIME, {"user_id": user_id, "now": now, "offset": limit - 1}
     )
     if oldest_time_at_limit is not None:
         remaining_minutes = (oldest_time_at_limit + WINDOW - now) / timedelta(minutes=1)
@@ -40,11 +54,14 @@ async def reserve_question(
             f"The limit of {limit} questions per hour is reached.",
             retry_after_min=max(1, math.ceil(remaining_minutes)),
         )
-    times = {"asked_at": now, "expires_at": lease_expires_at}
     await session.execute(
-        insert(QuestionUsage)
-        .values(answer_id=answer_id, user_id=user_id, **times)
-        .on_conflict_do_update(index_elements=[QuestionUsage.answer_id], set_=times)
+        UPSERT_USAGE,
+        {
+            "answer_id": answer_id,
+            "user_id": user_id,
+            "asked_at": now,
+            "expires_at": lease_expires_at,
+        },
     )
 
 

@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from pydantic import Field, model_validator
 
 from chiron.accounts.models import ExplainStyle
-from chiron.core.schemas import RequestSchema, ResponseSchema
+from chiron.core.schemas import RequestSchema, ResponseSchema, StoredSchema
 from chiron.tutor.models import FinishReason, MessageRole, MessageStatus
 
 MAX_QUESTION_LENGTH = 4000
@@ -56,7 +56,7 @@ class MessageRequest(RequestSchema):
         return self
 
 
-class MessageContext(ResponseSchema):
+class MessageContext(StoredSchema):
     type: ContextType
     id: UUID
     title: str = Field(description="The title of the lesson, lab or assessment.")

@@ -3,12 +3,16 @@
 import asyncio
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 
 from chiron.core.database import open_system_transaction
 from chiron.tutor.models import Message
 
 POLL_INTERVAL_SECONDS = 0.25
+
+SELECT_RUNNING_IDS = select(Message.id).where(
+    Message.id == any_(bindparam("answer_ids", type_=ARRAY(Uuid))), ~Message.stop_requested
+)
 
 answer_ids_by_task: dict[asyncio.Task[None], UUID] = {}
 
@@ -32,11 +36,9 @@ async def wait_until_done_or_stopped(model_task: asyncio.Task[None], *, answer_i
 async def _cancel_stopped_tasks() -> None:
     # A generation that starts during the query must not be mistaken for a deleted one.
     polled_ids_by_task = answer_ids_by_task.copy()
-    statement = select(Message.id).where(
-        Message.id.in_(polled_ids_by_task.values()), ~Message.stop_requested
-    )
+    parameters = {"answer_ids": list(polled_ids_by_task.values())}
     async with open_system_transaction() as session:
-        running_ids = set(await session.scalars(statement))
+        running_ids = set(await session.scalars(SELECT_RUNNING_IDS, parameters))
     for task, answer_id in polled_ids_by_task.items():
         if answer_id not in running_ids:
             task.cancel()

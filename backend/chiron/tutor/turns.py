@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
@@ -21,9 +21,17 @@ from chiron.tutor.budget import truncate_text
 from chiron.tutor.history import History, load_history
 from chiron.tutor.models import Conversation, Message
 from chiron.tutor.rate_limit import reserve_question
+from chiron.tutor.schedule import Schedule, load_schedule
 from chiron.tutor.schemas import MessageContext, MessageRequest
 
 MAX_TITLE_LENGTH = 80
+
+LOCK_CONVERSATION = (
+    select(Conversation)
+    .join(User)
+    .where(Conversation.id == bindparam("conversation_id"))
+    .with_for_update(key_share=True)
+)
 
 
 @dataclass(frozen=True)
@@ -36,6 +44,7 @@ class Turn:
     answer_id: UUID
     lease_expires_at: datetime
     history: History
+    schedule: Schedule
     # The question's own attachment, or else the one that it inherits.
     attachment: Attachment | None
 
@@ -81,19 +90,24 @@ async def begin_turn(
     conversation.updated_at = max(conversation.updated_at, answer.created_at)
     session.add_all([question, answer])
     await record_activity(session, student=student, item_id=question.id)
+    schedule = await load_schedule(
+        session, course_id=conversation.course_id, time_zone=student.time_zone
+    )
     return Turn(
-        student, conversation.course_id, question, answer.id, lease_expires_at, history, attachment
+        student=student,
+        course_id=conversation.course_id,
+        question=question,
+        answer_id=answer.id,
+        lease_expires_at=lease_expires_at,
+        history=history,
+        schedule=schedule,
+        attachment=attachment,
     )
 
 
 async def _lock_conversation(session: AsyncSession, conversation_id: UUID) -> Conversation:
     """Lock the conversation and its user, which serializes a student's questions."""
-    conversation = await session.scalar(
-        select(Conversation)
-        .join(User)
-        .where(Conversation.id == conversation_id)
-        .with_for_update(key_share=True)
-    )
+    conversation = await session.scalar(LOCK_CONVERSATION, {"conversation_id": conversation_id})
     if conversation is None:
         raise NotFoundError(f"Conversation {conversation_id} was not found.")
     return conversation
