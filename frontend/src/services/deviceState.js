@@ -1,4 +1,4 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
+import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
@@ -17,15 +17,17 @@ export function watchDeviceState() {
 
   // iOS reports `inactive` under a system sheet, while the app is still on screen.
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (appState) =>
-      setFocused(appState !== 'background'),
-    );
+    const subscription = AppState.addEventListener('change', (appState) => {
+      setFocused(appState !== 'background');
+      // iOS does not report the connectivity changes that happened in the background.
+      if (appState === 'active') refresh();
+    });
     return () => subscription.remove();
   });
 }
 
 /** Calls `listener` when connectivity or foreground state changes, until `signal` aborts. */
 export function subscribeToDeviceState(listener, signal) {
-  signal.addEventListener('abort', onlineManager.subscribe(listener));
-  signal.addEventListener('abort', focusManager.subscribe(listener));
+  const unsubscribers = [onlineManager.subscribe(listener), focusManager.subscribe(listener)];
+  signal.addEventListener('abort', () => unsubscribers.forEach((unsubscribe) => unsubscribe()));
 }
