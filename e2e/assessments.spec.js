@@ -2,6 +2,9 @@ import { signIn } from './support/signIn.js';
 import { expect, test } from './support/test.js';
 
 const TIME_LIMIT_MS = 120_000;
+// The app puts a word joiner in a range, so that it does not wrap.
+const OPTION_B = '12–\u206020 breaths per minute';
+const OPTION_C = '22–\u206028 breaths per minute';
 
 async function openDrill(page) {
   await page.getByRole('tab', { name: 'Courses' }).click();
@@ -25,7 +28,7 @@ test.beforeEach(async ({ page, student }) => {
 
 test('acceptance check 9: a 2-minute attempt auto-submits at 0:00', async ({ page }) => {
   test.setTimeout(2 * TIME_LIMIT_MS);
-  await page.getByRole('radio', { name: '12–20 breaths per minute' }).click();
+  await page.getByRole('radio', { name: OPTION_B }).click();
   await page.getByRole('button', { name: 'Next', exact: true }).click();
   await page.getByRole('checkbox', { name: 'Flag for review' }).click();
 
@@ -40,8 +43,8 @@ test('acceptance check 9: a 2-minute attempt auto-submits at 0:00', async ({ pag
 
 test('offline, B and then C: the server scores C after a restart', async ({ page, network }) => {
   await network.goOffline();
-  await page.getByRole('radio', { name: /^B\./ }).click();
-  await page.getByRole('radio', { name: /^C\./ }).click();
+  await page.getByRole('radio', { name: OPTION_B }).click();
+  await page.getByRole('radio', { name: OPTION_C }).click();
   await expect(page.getByText('Saved on this phone only')).toBeVisible();
   await page.goto('about:blank');
 
@@ -51,18 +54,18 @@ test('offline, B and then C: the server scores C after a restart', async ({ page
   await page.getByRole('button', { name: 'Resume' }).click();
   await submitAttempt(page);
 
-  await expect(page.getByText('Your answer: 22–28 breaths per minute')).toBeVisible();
+  await expect(page.getByText(`Your answer: ${OPTION_C}`)).toBeVisible();
 });
 
 test('a submission made offline completes on reconnection', async ({ page, network }) => {
   await network.goOffline();
-  await page.getByRole('radio', { name: /^B\./ }).click();
+  await page.getByRole('radio', { name: OPTION_B }).click();
   await submitAttempt(page);
   await expect(page.getByRole('heading', { name: 'Waiting to submit' })).toBeVisible();
 
   await network.goOnline();
 
-  await expect(page.getByText('Your answer is correct: 12–20 breaths per minute')).toBeVisible();
+  await expect(page.getByText(`Your answer is correct: ${OPTION_B}`)).toBeVisible();
 });
 
 test('"Ask the tutor why" gets an answer about that question', async ({ page }) => {
@@ -71,5 +74,5 @@ test('"Ask the tutor why" gets an answer about that question', async ({ page }) 
   await page.getByRole('button', { name: 'Ask the tutor why' }).first().click();
   await page.getByRole('button', { name: 'Why is this the correct answer?' }).click();
 
-  await expect(page.getByTestId('answer')).toContainText('12–20 breaths per minute');
+  await expect(page.getByTestId('answer')).toContainText(OPTION_B);
 });

@@ -48,8 +48,8 @@ export default function AssessmentFacts({ assessment }) {
         <FactRow
           icon="repeat-outline"
           label={t('assessments.intro.attemptsLeft')}
-          value={t('assessments.fraction', {
-            value: countAttemptsLeft(assessment),
+          value={t('assessments.intro.attemptsLeftValue', {
+            count: countAttemptsLeft(assessment),
             total: maxAttempts,
           })}
         />

@@ -57,5 +57,5 @@ const useStyles = createThemedStyles((theme) => ({
     paddingHorizontal: theme.spacing.sm,
     paddingVertical: 14,
   },
-  total: { flexGrow: 1, minWidth: '32%', alignItems: 'center' },
+  total: { flexGrow: 1, minWidth: '28%', alignItems: 'center' },
 }));
