@@ -69,12 +69,14 @@ export function useThread(conversationId) {
 
   const pendingTurn = turns.find(({ status }) => status === 'sending');
   const isRequestWaiting = outboxQuestions.some(({ failure }) => !failure);
-  usePolling(messagesQuery.refetch, pendingTurn !== undefined && !isRequestWaiting);
+  const isNotFound = messagesQuery.error?.code === 'not_found';
+  usePolling(messagesQuery.refetch, pendingTurn !== undefined && !isRequestWaiting && !isNotFound);
   useOutboxCleanup(turns, outboxQuestions);
 
   return {
     conversation: conversationQuery.data ?? outboxQuestions[0]?.conversation,
     isLocal: isStarting && messages === undefined,
+    isNotFound,
     messagesQuery,
     turns,
     pendingTurn,

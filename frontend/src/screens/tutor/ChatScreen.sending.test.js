@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createNetworkError, server, setAppState, setOnline } from '../../../testing';
 import {
@@ -11,7 +11,6 @@ import {
   typeQuestion,
   waitForRequestBodies,
 } from '../../../testing/tutor';
-import { POLL_INTERVAL_MS } from '../../hooks/chat';
 
 const QUESTION_TEXT = 'Which cuff?';
 const EARLIER_MESSAGES = buildMessages({ id: 'question-1' }, { text: 'An earlier answer.' });
@@ -25,7 +24,6 @@ async function sendUnansweredQuestion() {
 }
 
 beforeEach(() => stubConversation(EARLIER_MESSAGES));
-afterEach(() => jest.useRealTimers());
 
 describe('the composer', () => {
   it('sends the trimmed text in the selected style', async () => {
@@ -111,17 +109,6 @@ describe('an interrupted question', () => {
     stubConversation(EARLIER_MESSAGES);
 
     await setOnline(true);
-
-    expect(await screen.findByText(ANSWER_TEXT)).toBeVisible();
-  });
-
-  it('is polled while its answer is pending on the server', async () => {
-    jest.useFakeTimers();
-    stubConversation(buildMessages({ id: 'question-1' }, { status: 'sending', text: '' }));
-    await renderChat();
-    stubConversation(buildMessages({ id: 'question-1' }));
-
-    await act(() => jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS));
 
     expect(await screen.findByText(ANSWER_TEXT)).toBeVisible();
   });

@@ -95,8 +95,10 @@ describe('ConversationListScreen', () => {
     const [question] = await waitForRequestBodies(ASK_ROUTE);
     fireEvent.press(screen.getByLabelText('Back'));
     await screen.findByText('Answering');
+    const messages = buildMessages(question);
+    stubConversation(messages);
 
-    await respond(buildMessages(question)[0]);
+    await respond(messages[0]);
     await setOnline(false);
     await openConversation();
 

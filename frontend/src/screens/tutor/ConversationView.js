@@ -25,9 +25,9 @@ export default function ConversationView({ conversationId, onDeleted }) {
   const askQuestion = useAskQuestion();
   const saveFeedback = useSaveFeedback();
   const { mutate: stopAnswer } = useStopAnswer();
-  const { conversation, isLocal, messagesQuery, turns, pendingTurn } = useThread(conversationId);
+  const { conversation, isLocal, isNotFound, messagesQuery, turns, pendingTurn } =
+    useThread(conversationId);
   const [draft, setDraft] = useDraft(conversationId);
-  const isGone = messagesQuery.error?.code === 'not_found';
   const hasSingleTurn = turns.length === 1;
 
   const handleOpenContext = useCallback(
@@ -70,7 +70,7 @@ export default function ConversationView({ conversationId, onDeleted }) {
       rightAction={
         conversation && <ConversationMenu conversation={conversation} onDeleted={onDeleted} />
       }
-      hasBottomInset={isGone}
+      hasBottomInset={isNotFound}
     >
       <View style={styles.thread}>
         <QueryView
@@ -93,7 +93,7 @@ export default function ConversationView({ conversationId, onDeleted }) {
       </View>
       <RefusalNotice turns={turns} />
       <ReadAloudBar />
-      {!isGone && (
+      {!isNotFound && (
         <ChatComposer
           draft={draft}
           onChangeDraft={setDraft}
