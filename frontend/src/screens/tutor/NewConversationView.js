@@ -48,6 +48,7 @@ export default function NewConversationView({ courseId = null, context, initialQ
     <StackScreen
       title={t('tutor.newConversation')}
       subtitle={context && courseTitle}
+      titleLineCount={1}
       hasBottomInset={false}
     >
       <ScrollView
