@@ -1,20 +1,12 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
+import { readFileSync } from 'node:fs';
 
 import { createInstance } from 'i18next';
 
 import { resolveProjectPath } from '../../stack/paths.mjs';
 
 function readTranslations(language) {
-  const directory = resolveProjectPath('frontend/src/locales', language);
-  return Object.fromEntries(
-    readdirSync(directory)
-      .filter((fileName) => fileName.endsWith('.json'))
-      .map((fileName) => [
-        path.basename(fileName, '.json'),
-        JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')),
-      ]),
-  );
+  const path = resolveProjectPath(`frontend/src/locales/${language}.json`);
+  return JSON.parse(readFileSync(path, 'utf8'));
 }
 
 /** Resolves to i18next's `t` function over the app's own strings. */

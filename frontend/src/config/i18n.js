@@ -2,8 +2,8 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import el from '../locales/el';
-import en from '../locales/en';
+import el from '../locales/el.json';
+import en from '../locales/en.json';
 
 export const LANGUAGES = ['el', 'en'];
 const FALLBACK_LANGUAGE = 'en';
