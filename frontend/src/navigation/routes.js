@@ -38,7 +38,12 @@ export const stackRoutes = [
   { name: 'CourseDetail', component: CourseDetailScreen },
   { name: 'WeekItems', component: WeekItemsScreen },
   { name: 'Activity', component: ActivityScreen },
-  { name: 'LabDetail', component: LabDetailScreen },
+  {
+    name: 'LabDetail',
+    component: LabDetailScreen,
+    // The back swipe starts only in the margin. Its default 50 points would overlap the deck's card.
+    options: { gestureResponseDistance: 16 },
+  },
   {
     name: 'LabImage',
     component: LabImageScreen,
