@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { createThemedStyles } from '../../styles';
 import ActionBar from '../ui/ActionBar';
 import AppText from '../ui/AppText';
@@ -17,6 +18,8 @@ export default function SnippetPanel({ citations, citationIndex, isOnCitedPage, 
   const styles = useStyles();
   const { page, snippet } = citations[citationIndex];
   const position = { number: citationIndex + 1, total: citations.length };
+  const positionLabel = t('tutor.viewer.sourcePosition', position);
+  useVoiceOverAnnouncement(citations.length > 1 ? positionLabel : null);
 
   return (
     <ActionBar style={styles.panel}>
@@ -44,7 +47,7 @@ export default function SnippetPanel({ citations, citationIndex, isOnCitedPage, 
               onPress={() => onSelect(citationIndex - 1)}
             />
             <AppText variant="secondary" color="muted" aria-live="polite">
-              {t('tutor.viewer.sourcePosition', position)}
+              {positionLabel}
             </AppText>
             <IconButton
               icon="chevron-forward"

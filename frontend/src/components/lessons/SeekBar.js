@@ -53,7 +53,8 @@ export default function SeekBar({ positionSec, durationSec, onSeek }) {
       <GestureDetector gesture={Gesture.Race(drag, tap)}>
         <View
           accessible
-          role="slider"
+          // On iOS, role="slider" does not give the adjustable trait.
+          accessibilityRole="adjustable"
           aria-label={t('lessons.seekBar')}
           aria-valuemin={0}
           aria-valuemax={Math.floor(durationSec)}

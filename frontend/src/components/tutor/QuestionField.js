@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { createThemedStyles, useAppTheme } from '../../styles';
 import AppText from '../ui/AppText';
 import IconButton from '../ui/IconButton';
@@ -26,6 +27,11 @@ export default function QuestionField({ value, onChangeText, canSend, onSend, on
   const length = [...question].length;
   const isTooLong = length > MAX_QUESTION_LENGTH;
   const isSendEnabled = canSend && length > 0 && !isTooLong;
+  const counterText = t(isTooLong ? 'tutor.composer.tooLong' : 'tutor.composer.counter', {
+    length: formatNumber(length),
+    limit: formatNumber(MAX_QUESTION_LENGTH),
+  });
+  useVoiceOverAnnouncement(isTooLong ? counterText : null);
 
   return (
     <View style={style}>
@@ -65,14 +71,12 @@ export default function QuestionField({ value, onChangeText, canSend, onSend, on
       {length >= MIN_COUNTER_LENGTH && (
         <AppText
           role={isTooLong ? 'alert' : undefined}
+          aria-live={isTooLong ? 'polite' : undefined}
           variant="caption"
           color={isTooLong ? 'error' : 'muted'}
           style={styles.counter}
         >
-          {t(isTooLong ? 'tutor.composer.tooLong' : 'tutor.composer.counter', {
-            length: formatNumber(length),
-            limit: formatNumber(MAX_QUESTION_LENGTH),
-          })}
+          {counterText}
         </AppText>
       )}
     </View>
