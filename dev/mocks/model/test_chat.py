@@ -41,6 +41,20 @@ def test_steps_style_numbers_whole_sentences_of_the_matching_source():
     ]
 
 
+def test_steps_style_quotes_every_step_of_a_procedure():
+    source = "To inject heparin, use the abdomen.\n1. Pinch the skin.\n2. Wait.\nHeparin stings."
+
+    assert ask_question("How do I inject heparin?", source, style="steps").splitlines() == [
+        "1. To inject heparin, use the abdomen. [1]",
+        "2. Pinch the skin. [1]",
+        "3. Wait. [1]",
+    ]
+
+
+def test_answer_does_not_open_with_an_unrelated_sentence():
+    assert ask_question("INR", WARFARIN) == "Check the INR. [1]"
+
+
 @pytest.mark.parametrize("texts", [(WARFARIN, HEPARIN), (HEPARIN, WARFARIN)])
 def test_carried_source_wins_a_tie(texts):
     answer = ask_question("And its antidote?", *texts, earlier_answer="An anticoagulant.")

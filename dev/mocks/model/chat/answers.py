@@ -5,7 +5,13 @@ from dev.mocks.model.chat.deadlines import describe_deadlines, is_deadline_quest
 from dev.mocks.model.chat.passages import Passage, Sentence, read_attachment, read_source
 from dev.mocks.model.chat.phrases import PHRASES
 from dev.mocks.model.chat.prompt import Prompt
-from dev.mocks.model.chat.selection import remove_quoted, select_matches, select_summary
+from dev.mocks.model.chat.selection import (
+    remove_quoted,
+    select_matches,
+    select_passage,
+    select_procedure,
+    select_summary,
+)
 from dev.mocks.model.terms import extract_stems
 
 SENTENCE_COUNTS = {"concise": 2, "steps": 4, "detailed": 5}
@@ -30,10 +36,16 @@ def compose_answer(prompt: Prompt) -> str:
 
 
 def quote_matches(prompt: Prompt) -> str:
+    question_stems = extract_stems(prompt.question)
+    passages = list_passages(prompt, source_count=len(prompt.sources))
+    passage = select_passage(passages, question_stems=question_stems)
+    if not passage:
+        return ""
+    procedure = select_procedure(passage, question_stems=question_stems)
+    if procedure and prompt.style == "steps":
+        return format_sentences(procedure, prompt)
     sentences = select_matches(
-        list_passages(prompt, source_count=len(prompt.sources)),
-        question_stems=extract_stems(prompt.question),
-        count=SENTENCE_COUNTS[prompt.style],
+        passage, question_stems=question_stems, count=SENTENCE_COUNTS[prompt.style]
     )
     return format_sentences(sentences, prompt)
 

@@ -9,6 +9,7 @@ from dev.mocks.model.terms import extract_stems
 
 CAPTION_PATTERN = re.compile(r"(?:Figure|Table|Εικόνα|Σχήμα|Πίνακας) \d")
 LIST_MARKER_PATTERN = re.compile(r"^(?:\d+[.)]|[-*•>]) +")
+STEP_NUMBER_PATTERN = re.compile(r"\d+[.)] ")
 MARKDOWN_HEADING_PATTERN = re.compile(r"^#+ .*$", re.MULTILINE)
 
 
@@ -16,6 +17,7 @@ MARKDOWN_HEADING_PATTERN = re.compile(r"^#+ .*$", re.MULTILINE)
 class Sentence:
     text: str
     marker: str
+    is_step: bool
 
     @property
     def stems(self) -> set[str]:
@@ -53,7 +55,11 @@ def get_attachment_text(attachment: dict[str, Any]) -> str:
 
 def extract_sentences(text: str, marker: str) -> list[Sentence]:
     return [
-        Sentence(LIST_MARKER_PATTERN.sub("", sentence), marker)
+        Sentence(
+            text=LIST_MARKER_PATTERN.sub("", sentence),
+            marker=marker,
+            is_step=bool(STEP_NUMBER_PATTERN.match(sentence)),
+        )
         for sentence in split_sentences(remove_bold(text))
     ]
 

@@ -6,37 +6,50 @@ from typing import Any
 from dev.mocks.model.chat.passages import Passage, Sentence, remove_bold, split_sections
 
 MAX_SUMMARY_SENTENCE_COUNT = 10
+MAX_INTRODUCTION_SENTENCE_COUNT = 3
 # Such a sentence cannot be understood without the one before it.
 PRONOUN_START_PATTERN = re.compile(r"(?:Its?|They|Their|This|These|Αυτ[άέήοό]\w*|Εκεί)\b")
 
 
-def select_matches(
-    passages: list[Passage], *, question_stems: set[str], count: int
-) -> list[Sentence]:
-    """Return up to `count` sentences of the best passage, or none if no passage is relevant."""
+def score_sentences(sentences: list[Sentence], question_stems: set[str]) -> list[int]:
+    return [len(question_stems & sentence.stems) for sentence in sentences]
 
-    def score_sentence(sentence: Sentence) -> int:
-        return len(question_stems & sentence.stems)
 
+def select_passage(passages: list[Passage], *, question_stems: set[str]) -> Passage | None:
+    """Return the passage with the best sentence, or None if no passage is relevant."""
     relevant_passages = [
         passage
         for passage in passages
         if len(question_stems & passage.stems) > len(question_stems) / 2
     ]
-    if not relevant_passages:
-        return []
     # max() returns the earlier item on a tie.
-    sentences = max(
-        (passage.sentences for passage in relevant_passages),
-        key=lambda sentences: max(map(score_sentence, sentences)),
+    return max(
+        relevant_passages,
+        key=lambda passage: max(score_sentences(passage.sentences, question_stems)),
+        default=None,
     )
-    scores = [score_sentence(sentence) for sentence in sentences]
+
+
+def select_matches(passage: Passage, *, question_stems: set[str], count: int) -> list[Sentence]:
+    """Return up to `count` sentences: the matching ones, then those that follow the best one."""
+    scores = score_sentences(passage.sentences, question_stems)
     best_index = scores.index(max(scores))
     ranked_indexes = sorted(
-        range(len(sentences)),
+        (index for index, score in enumerate(scores) if score > 0 or index >= best_index),
         key=lambda index: (-scores[index], index < best_index, abs(index - best_index)),
     )
-    return quote_with_antecedents(sentences, ranked_indexes[:count])
+    return quote_with_antecedents(passage.sentences, ranked_indexes[:count])
+
+
+def select_procedure(passage: Passage, *, question_stems: set[str]) -> list[Sentence]:
+    """Return the best sentence and the numbered list that it introduces, if there is one."""
+    scores = score_sentences(passage.sentences, question_stems)
+    best_sentence, *later_sentences = passage.sentences[scores.index(max(scores)) :]
+    if not any(sentence.is_step for sentence in later_sentences[:MAX_INTRODUCTION_SENTENCE_COUNT]):
+        return []
+    return [
+        sentence for sentence in passage.sentences if sentence.is_step or sentence is best_sentence
+    ]
 
 
 def quote_with_antecedents(sentences: list[Sentence], indexes: list[int]) -> list[Sentence]:
