@@ -8,6 +8,11 @@ from chiron.lessons.service import get_lesson, save_progress
 from dev.seed.context import SeedContext, derive_id
 
 START_TIME = time(8)
+# The lesson completed last, then the unfinished one, which is in the student's language.
+RECENT_LESSON_SLUGS_BY_EMAIL = {
+    "alex@example.edu": ("heart-function", "vital-signs"),
+    "eleni@example.edu": ("vital-signs", "heart-function"),
+}
 
 
 class StudySession(NamedTuple):
@@ -16,8 +21,9 @@ class StudySession(NamedTuple):
     finished_slides: slice
 
 
-def list_study_sessions(today: date) -> list[StudySession]:
-    """Complete four lessons in four different weeks, and leave "Vital signs" at slide 3."""
+def list_study_sessions(email: str, today: date) -> list[StudySession]:
+    """Complete four lessons in four different weeks, and leave a fifth at slide 3."""
+    completed_slug, unfinished_slug = RECENT_LESSON_SLUGS_BY_EMAIL[email]
     # Yesterday, unless that is in the previous week.
     current_week_offset = -min(today.weekday(), 1)
     return [
@@ -26,10 +32,10 @@ def list_study_sessions(today: date) -> list[StudySession]:
         StudySession(-19, "heart-anatomy", slice(0, 2)),
         StudySession(-17, "heart-anatomy", slice(2, None)),
         StudySession(-9, "how-drugs-move", slice(0, None)),
-        StudySession(-3, "heart-function", slice(0, 2)),
-        StudySession(-2, "vital-signs", slice(0, 1)),
-        StudySession(-1, "vital-signs", slice(1, 2)),
-        StudySession(current_week_offset, "heart-function", slice(2, None)),
+        StudySession(-3, completed_slug, slice(0, 2)),
+        StudySession(-2, unfinished_slug, slice(0, 1)),
+        StudySession(-1, unfinished_slug, slice(1, 2)),
+        StudySession(current_week_offset, completed_slug, slice(2, None)),
     ]
 
 
@@ -46,6 +52,6 @@ async def save_study_session(student_id: UUID, study_session: StudySession, toda
 
 async def seed_history(context: SeedContext) -> None:
     """Give the demo students past weeks of progress."""
-    for student_id in context.student_ids.values():
-        for study_session in list_study_sessions(context.today):
+    for email, student_id in context.student_ids.items():
+        for study_session in list_study_sessions(email, context.today):
             await save_study_session(student_id, study_session, context.today)
