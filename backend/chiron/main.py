@@ -1,5 +1,7 @@
 """The API process: `uvicorn --factory chiron.main:create_app`."""
 
+import gc
+
 from fastapi import FastAPI
 from starlette.middleware.cors import CORSMiddleware
 from starlette.middleware.sessions import SessionMiddleware
@@ -34,4 +36,6 @@ def create_app() -> FastAPI:
         allow_methods=["*"],
         allow_headers=["*"],
     )
+    # Modules and schemas are never garbage, and scanning them stalls every request for 150 ms.
+    gc.freeze()
     return app

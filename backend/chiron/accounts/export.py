@@ -38,7 +38,9 @@ ENROLMENTS = (
 )
 CONVERSATIONS = select(*list_columns(Conversation)).order_by(Conversation.updated_at)
 MESSAGES = select(*list_columns(Message)).order_by(Message.created_at, Message.role.desc())
-CITATIONS = select(*list_columns(Citation)).order_by(Citation.number)
+# Citations and attempt answers have no user_id. Without the join to their parent, PostgreSQL
+# would test the row policy on the rows of every student.
+CITATIONS = select(*list_columns(Citation)).join_from(Citation, Message).order_by(Citation.number)
 QUESTION_USAGES = select(*list_columns(QuestionUsage)).order_by(QuestionUsage.asked_at)
 ATTEMPTS = (
     select(Assessment.title.label("assessment_title"), *list_columns(Attempt))
@@ -47,6 +49,7 @@ ATTEMPTS = (
 )
 ATTEMPT_ANSWERS = (
     select(Question.stem, Question.options, *list_columns(AttemptAnswer))
+    .join_from(AttemptAnswer, Attempt)
     .outerjoin_from(AttemptAnswer, Question)
     .order_by(Question.index)
 )
@@ -65,8 +68,9 @@ NOTIFICATIONS = select(Notification.kind, Notification.date).order_by(Notificati
 
 
 async def fetch_records(session: AsyncSession, statement: Executable) -> list[Record]:
-    rows = (await session.execute(statement)).mappings()
-    return [{to_camel(name): value for name, value in row.items()} for row in rows]
+    result = await session.execute(statement)
+    field_names = list(map(to_camel, result.keys()))
+    return [dict(zip(field_names, row, strict=True)) for row in result]
 
 
 def nest_records(

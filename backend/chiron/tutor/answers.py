@@ -1,8 +1,8 @@
 """A question's second transaction, which stores the checked answer or its failure."""
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import selectinload
+from sqlalchemy.orm import joinedload
 
 from chiron.core.errors import ModelUnavailableError
 from chiron.core.text import normalize_text
@@ -16,6 +16,13 @@ from chiron.tutor.reasoning import remove_reasoning
 from chiron.tutor.snippets import select_snippet
 from chiron.tutor.sources import Source, load_page_texts
 from chiron.tutor.turns import Turn
+
+LOCK_LEASED_ANSWER = (
+    select(Message)
+    .where(Message.id == bindparam("id"), Message.lease_expires_at == bindparam("lease_expires_at"))
+    .options(joinedload(Message.citations))
+    .with_for_update(of=Message)
+)
 
 
 async def store_answer(session: AsyncSession, *, turn: Turn, draft: Draft) -> Message | None:
@@ -43,12 +50,8 @@ async def store_failure(session: AsyncSession, *, turn: Turn) -> None:
 
 async def _lock_leased_answer(session: AsyncSession, turn: Turn) -> Message | None:
     """Return the pending answer, unless it was deleted, withheld or leased by a retry."""
-    return await session.scalar(
-        select(Message)
-        .where(Message.id == turn.answer_id, Message.lease_expires_at == turn.lease_expires_at)
-        .options(selectinload(Message.citations))
-        .with_for_update()
-    )
+    parameters = {"id": turn.answer_id, "lease_expires_at": turn.lease_expires_at}
+    return (await session.scalars(LOCK_LEASED_ANSWER, parameters)).unique().one_or_none()
 
 
 async def _fail_answer(session: AsyncSession, answer: Message) -> None:

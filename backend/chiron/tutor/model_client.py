@@ -60,7 +60,8 @@ async def stream_completion(
                 "max_tokens": MAX_OUTPUT_TOKEN_COUNT,
                 "stream": True,
             },
-            timeout=httpx.Timeout(settings.model_timeout_seconds, connect=CONNECT_TIMEOUT_SECONDS),
+            # The caller limits the whole answer, and a read timeout would set a timer per token.
+            timeout=httpx.Timeout(None, connect=CONNECT_TIMEOUT_SECONDS),
         ) as response:
             return await _read_events(response, handle_text)
     except httpx.RequestError as error:

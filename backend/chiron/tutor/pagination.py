@@ -44,7 +44,8 @@ async def fetch_page(
         .order_by(time_column.desc(), id_column.desc())
         .limit(limit + 1)
     )
-    rows = result.all()
+    # A joined eager load repeats a row for each of its children.
+    rows = result.unique().all()
     if len(rows) <= limit:
         return rows, None
     last_row = rows[limit - 1]

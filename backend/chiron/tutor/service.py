@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, exists, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import selectinload
+from sqlalchemy.orm import joinedload
 
 from chiron.core.database import get_record
 from chiron.core.errors import NotFoundError
@@ -79,16 +79,18 @@ async def delete_conversation(session: AsyncSession, *, conversation_id: UUID) -
 async def list_messages(
     session: AsyncSession, *, conversation_id: UUID, cursor: str | None, limit: int
 ) -> MessagePage:
-    await get_record(session, Conversation, conversation_id)
     rows, next_cursor = await fetch_page(
         session,
         select(Message)
         .where(Message.conversation_id == conversation_id)
-        .options(selectinload(Message.citations)),
+        .options(joinedload(Message.citations)),
         sort_columns=(Message.created_at, Message.id),
         cursor=cursor,
         limit=limit,
     )
+    if not rows:
+        # An empty conversation is 200, and a hidden one is 404.
+        await get_record(session, Conversation, conversation_id)
     items = [MessageResponse.model_validate(row.Message) for row in rows]
     return MessagePage(items=items, next_cursor=next_cursor)
 

@@ -5,7 +5,7 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import func, literal, select, tuple_
+from sqlalchemy import ARRAY, Integer, Uuid, bindparam, func, literal, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -21,6 +21,29 @@ SOURCE_BUDGET = 8000
 
 # A document id and a page number.
 PageKey = tuple[UUID, int]
+
+requested_pages = (
+    func.unnest(
+        bindparam("document_ids", type_=ARRAY(Uuid)), bindparam("pages", type_=ARRAY(Integer))
+    )
+    .table_valued("document_id", "page")
+    .render_derived()
+)
+# A subquery for each page, because a filter on several pages scans every chunk of the course.
+SELECT_PAGE_TEXTS = select(
+    requested_pages,
+    select(
+        func.string_agg(DocumentChunk.text, aggregate_order_by(literal("\n"), DocumentChunk.index))
+    )
+    .where(
+        DocumentChunk.document_id == requested_pages.c.document_id,
+        DocumentChunk.page == requested_pages.c.page,
+    )
+    .scalar_subquery(),
+).where(
+    Document.id == requested_pages.c.document_id,
+    requested_pages.c.page.between(1, Document.page_count),
+)
 
 
 @dataclass(frozen=True)
@@ -68,23 +91,15 @@ async def retrieve_sources(turn: Turn) -> Retrieval:
 
 
 async def load_page_texts(
-    session: AsyncSession, *, sources: Iterable[Source]
+    session: AsyncSession, *, sources: Sequence[Source]
 ) -> dict[PageKey, str]:
     """Return the whole text of each source's page. A page that no longer exists is left out."""
-    page_columns = (DocumentChunk.document_id, DocumentChunk.page)
-    page_text = func.string_agg(
-        DocumentChunk.text, aggregate_order_by(literal("\n"), DocumentChunk.index)
-    )
-    rows = await session.execute(
-        select(*page_columns, page_text)
-        .join_from(DocumentChunk, Document)
-        .where(
-            tuple_(*page_columns).in_([source.page_key for source in sources]),
-            DocumentChunk.page.between(1, Document.page_count),
-        )
-        .group_by(*page_columns)
-    )
-    return {(document_id, page): text for document_id, page, text in rows}
+    parameters = {
+        "document_ids": [source.document_id for source in sources],
+        "pages": [source.page for source in sources],
+    }
+    rows = await session.execute(SELECT_PAGE_TEXTS, parameters)
+    return {(document_id, page): text for document_id, page, text in rows if text is not None}
 
 
 async def _search_chunks(turn: Turn, query_text: str) -> Sequence[SourceChunk]:

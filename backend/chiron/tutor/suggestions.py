@@ -28,8 +28,11 @@ SELECT_LAB = (
 
 # The unfinished lesson that was viewed last, or else the first one not started.
 SELECT_LESSON = (
-    select(Lesson.id, Lesson.title, Slide.image_key)
-    .join(Slide, (Slide.lesson_id == Lesson.id) & (Slide.index == 0))
+    select(
+        Lesson.id,
+        Lesson.title,
+        select(Slide.image_key).filter_by(lesson_id=Lesson.id, index=0).label("image_key"),
+    )
     .outerjoin(LessonProgress, LessonProgress.lesson_id == Lesson.id)
     .where(build_course_condition(Lesson.course_id), LessonProgress.completed_at.is_(None))
     .order_by(LessonProgress.updated_at.desc().nulls_last(), Lesson.order, Lesson.title)
