@@ -1,5 +1,7 @@
+import asyncio
 import os
 import pkgutil
+import socket
 from pathlib import Path
 from uuid import uuid4
 
@@ -9,11 +11,14 @@ from alembic.config import Config
 from httpx import ASGITransport, AsyncClient
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import NullPool, create_engine, make_url, text
+from sqlalchemy.ext.asyncio import create_async_engine
 
 from chiron.auth.api_keys import issue_api_key
 from chiron.auth.tokens import encode_access_token
+from chiron.core import database as database_module
 from chiron.core.clock import get_current_time
-from chiron.core.database import get_engine, open_system_transaction
+from chiron.core.database import get_database_url, get_engine, open_system_transaction
+from chiron.core.redis_client import get_redis_client
 from chiron.core.settings import Settings, get_settings
 from chiron.core.tasks import celery_app
 from chiron.main import create_app
@@ -189,3 +194,39 @@ async def admin_client(create_admin_client, institution):
 async def other_admin_client(create_admin_client):
     """The API key of an institution other than `institution`."""
     return await create_admin_client(await factories.create_institution(name="Other School"))
+
+
+@pytest.fixture
+def closed_port():
+    with socket.socket() as reserved_socket:
+        reserved_socket.bind(("127.0.0.1", 0))
+        yield reserved_socket.getsockname()[1]
+
+
+@pytest.fixture
+def redis_outage(override_settings, closed_port):
+    override_settings(redis_url=f"redis://127.0.0.1:{closed_port}")
+    get_redis_client.cache_clear()
+    yield
+    get_redis_client.cache_clear()
+
+
+@pytest.fixture
+def database_outage(client, closed_port):
+    engine = create_async_engine(get_database_url().set(host="127.0.0.1", port=closed_port))
+    with pytest.MonkeyPatch.context() as patch:
+        patch.setattr(database_module, "get_engine", lambda: engine)
+        yield
+
+
+@pytest.fixture
+def exhausted_pool(client):
+    with pytest.MonkeyPatch.context() as patch:
+        patch.setattr(database_module, "get_pool_semaphore", lambda: asyncio.Semaphore(0))
+        patch.setattr(database_module, "POOL_TIMEOUT_SECONDS", 0)
+        yield
+
+
+@pytest.fixture(params=["database_outage", "exhausted_pool"])
+def unavailable_database(request, client):
+    request.getfixturevalue(request.param)

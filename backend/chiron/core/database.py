@@ -1,5 +1,6 @@
 """Transactions. Each one runs as a student, as an institution's API key, or as the system."""
 
+import asyncio
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from functools import cache, partial
@@ -7,6 +8,8 @@ from typing import ParamSpec, TypeVar
 from uuid import UUID
 
 from sqlalchemy import URL, make_url, text
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
 from chiron.core.errors import NotFoundError
@@ -15,6 +18,11 @@ from chiron.core.settings import get_database_settings
 
 Parameters = ParamSpec("Parameters")
 Record = TypeVar("Record", bound=Base)
+
+# Under the app's 15 s timeout, so that an overloaded server skips requests that nobody awaits.
+POOL_TIMEOUT_SECONDS = 14
+# PostgreSQL is unreachable or overloaded, and a later transaction may succeed.
+TRANSIENT_DATABASE_ERRORS = (OperationalError, PoolTimeoutError)
 
 # set_config('role', …, true) is SET LOCAL ROLE, in the same round trip as the identity.
 SET_STUDENT_IDENTITY = text(
@@ -43,13 +51,36 @@ def get_engine() -> AsyncEngine:
     )
 
 
+@cache
+def get_pool_semaphore() -> asyncio.Semaphore:
+    return asyncio.Semaphore(get_database_settings().database_pool_size)
+
+
+@asynccontextmanager
+async def reserve_connection() -> AsyncIterator[None]:
+    """Admit callers in arrival order. The pool itself lets a new caller overtake waiting ones."""
+    semaphore = get_pool_semaphore()
+    try:
+        async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+            await semaphore.acquire()
+    except TimeoutError as error:
+        raise PoolTimeoutError(f"No connection was free for {POOL_TIMEOUT_SECONDS} s.") from error
+    try:
+        yield
+    finally:
+        semaphore.release()
+
+
 @asynccontextmanager
 async def open_system_transaction() -> AsyncIterator[AsyncSession]:
     """Open a transaction that bypasses row policies, and commit it on a clean exit.
 
     The session refuses statements after a commit, so none can run without the caller's identity.
     """
-    async with AsyncSession(get_engine(), expire_on_commit=False, autobegin=False) as session:
+    async with (
+        reserve_connection(),
+        AsyncSession(get_engine(), expire_on_commit=False, autobegin=False) as session,
+    ):
         session.info["commit_callbacks"] = []
         async with session.begin():
             yield session

@@ -1,14 +1,15 @@
 import asyncio
 from contextlib import suppress
+from uuid import UUID
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from pydantic import BaseModel, ValidationError
-from sqlalchemy.exc import OperationalError
 from starlette.status import WS_1013_TRY_AGAIN_LATER
 
 from chiron.auth.dependencies import Caller
 from chiron.auth.tokens import AccessClaims, decode_access_token
 from chiron.core.clock import get_current_time
+from chiron.core.database import TRANSIENT_DATABASE_ERRORS
 from chiron.core.errors import ApiError
 from chiron.realtime.events import ACCESS_REVOKED, EventQueue, subscribe_to_events
 
@@ -30,6 +31,11 @@ async def receive_claims(websocket: WebSocket) -> AccessClaims:
     return decode_access_token(authentication.token)
 
 
+async def list_recipient_ids(user_id: UUID) -> list[UUID]:
+    async with Caller(user_id).open_transaction() as (_, student):
+        return [student.id, student.user.institution_id]
+
+
 async def forward_events(websocket: WebSocket, queue: EventQueue, claims: AccessClaims) -> None:
     """Send events until the token expires or access is revoked, then close the socket."""
     with suppress(TimeoutError):
@@ -48,12 +54,11 @@ async def wait_for_disconnect(websocket: WebSocket) -> None:
 async def serve_connection(websocket: WebSocket) -> None:
     try:
         claims = await receive_claims(websocket)
-        async with Caller(claims.user_id).open_transaction() as (_, student):
-            recipient_ids = [student.id, student.user.institution_id]
+        recipient_ids = await list_recipient_ids(claims.user_id)
     except (TimeoutError, ValidationError, ApiError):
         await websocket.close(WS_4401_UNAUTHORIZED)
         return
-    except OperationalError:
+    except TRANSIENT_DATABASE_ERRORS:
         await websocket.close(WS_1013_TRY_AGAIN_LATER)
         return
 

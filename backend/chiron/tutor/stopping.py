@@ -1,11 +1,12 @@
 """Cancels the model call of an answer that was stopped or deleted, through any API process."""
 
 import asyncio
+from contextlib import suppress
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 
-from chiron.core.database import open_system_transaction
+from chiron.core.database import TRANSIENT_DATABASE_ERRORS, open_system_transaction
 from chiron.tutor.models import Message
 
 POLL_INTERVAL_SECONDS = 0.25
@@ -26,7 +27,8 @@ async def wait_until_done_or_stopped(model_task: asyncio.Task[None], *, answer_i
             # The oldest generation polls for all, so the query rate does not grow with their count.
             is_oldest = model_task is next(iter(answer_ids_by_task))
             if is_oldest and not model_task.done():
-                await _cancel_stopped_tasks()
+                with suppress(*TRANSIENT_DATABASE_ERRORS):
+                    await _cancel_stopped_tasks()
     finally:
         del answer_ids_by_task[model_task]
     if not model_task.cancelled():

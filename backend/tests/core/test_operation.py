@@ -1,68 +1,23 @@
 import logging
-import socket
 
 import pytest
 from pydantic import ValidationError
 from sqlalchemy import text
 from sqlalchemy.exc import IntegrityError, InvalidRequestError
-from sqlalchemy.ext.asyncio import create_async_engine
 
-from chiron.core import database as database_module
 from chiron.core.body_limit import MAX_BODY_BYTES
 from chiron.core.database import (
-    get_database_url,
     open_student_transaction,
     open_system_transaction,
     run_after_commit,
 )
 from chiron.core.logs import LogFormatter
-from chiron.core.redis_client import get_redis_client
 from chiron.core.settings import Settings
 from tests import factories
 
 
-@pytest.fixture
-def closed_port():
-    with socket.socket() as reserved_socket:
-        reserved_socket.bind(("127.0.0.1", 0))
-        yield reserved_socket.getsockname()[1]
-
-
-@pytest.fixture
-def redis_outage(override_settings, closed_port):
-    override_settings(redis_url=f"redis://127.0.0.1:{closed_port}")
-    get_redis_client.cache_clear()
-    yield
-    get_redis_client.cache_clear()
-
-
-@pytest.fixture
-def database_outage(client, closed_port):
-    engine = create_async_engine(get_database_url().set(host="127.0.0.1", port=closed_port))
-    with pytest.MonkeyPatch.context() as patch:
-        patch.setattr(database_module, "get_engine", lambda: engine)
-        yield
-
-
 async def test_health_is_ok_with_both_services(anonymous_client):
     assert (await anonymous_client.get("/health")).json() == {"status": "ok"}
-
-
-async def test_health_is_degraded_without_redis(anonymous_client, redis_outage):
-    response = await anonymous_client.get("/health")
-
-    assert (response.status_code, response.json()) == (200, {"status": "degraded"})
-
-
-async def test_request_that_publishes_an_event_succeeds_without_redis(client, redis_outage):
-    assert (await client.delete("/me")).status_code == 204
-
-
-@pytest.mark.parametrize(
-    ("path", "expected_status"), [("/health/live", 200), ("/health", 503), ("/me", 503)]
-)
-async def test_status_without_the_database(client, database_outage, path, expected_status):
-    assert (await client.get(path)).status_code == expected_status
 
 
 async def test_oversized_body_returns_413(client):

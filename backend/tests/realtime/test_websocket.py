@@ -9,6 +9,7 @@ import uvicorn
 from websockets.asyncio.client import connect
 
 from chiron.auth.tokens import encode_access_token
+from chiron.core.redis_client import get_redis_client
 from chiron.realtime.events import publish_event, subscribe_to_events
 from tests import factories
 
@@ -88,3 +89,21 @@ async def test_socket_is_closed_when_the_account_is_deleted(open_socket, client,
         await websocket.wait_closed()
 
     assert websocket.close_code == 4401
+
+
+async def test_socket_without_the_database_is_told_to_retry(socket_url, user, unavailable_database):
+    async with asyncio.timeout(30), connect(socket_url, proxy=None) as websocket:
+        await websocket.send(json.dumps({"token": encode_access_token(user)}))
+        await websocket.wait_closed()
+
+    assert websocket.close_code == 1013
+
+
+async def test_open_socket_receives_events_after_redis_reconnects(open_socket, user):
+    async with open_socket(user) as websocket:
+        await get_redis_client().connection_pool.disconnect()
+        await wait_until_relay_is_subscribed()
+
+        await publish_event(user.id, "labs.changed")
+
+        assert json.loads(await websocket.recv()) == {"type": "labs.changed"}
