@@ -2,9 +2,9 @@ import asyncio
 from contextlib import AsyncExitStack
 
 import pytest
-from sqlalchemy import NullPool, create_engine, select, text
+from sqlalchemy import NullPool, create_engine, event, select, text
 
-from chiron.core.database import get_database_url, open_system_transaction
+from chiron.core.database import get_database_url, get_engine, open_system_transaction
 from chiron.core.settings import get_settings
 
 TERMINATE_OTHER_CONNECTIONS = text("""
@@ -43,24 +43,30 @@ async def test_first_request_after_a_database_restart_succeeds(client):
     assert (await client.get("/me")).status_code == 200
 
 
-async def test_new_transaction_does_not_overtake_a_waiting_one(database):
+@pytest.fixture
+async def one_free_connection(database):
+    async with AsyncExitStack() as transactions:
+        for _ in range(get_settings().database_pool_size - 1):
+            session = await transactions.enter_async_context(open_system_transaction())
+            await session.connection()
+        yield
+
+
+async def test_new_transaction_does_not_overtake_a_waiting_one(one_free_connection):
     names = []
 
     async def run_transaction(name):
         async with open_system_transaction() as session:
-            await session.execute(select(1))
+            await session.connection()
             names.append(name)
 
-    async with AsyncExitStack() as transactions:
-        for _ in range(get_settings().database_pool_size - 1):
-            session = await transactions.enter_async_context(open_system_transaction())
-            await session.execute(select(1))
-        async with open_system_transaction() as last_session:
-            await last_session.execute(select(1))
-            waiting_task = asyncio.create_task(run_transaction("waiting"))
-            await asyncio.sleep(0)
+    async with asyncio.TaskGroup() as tasks, open_system_transaction() as session:
+        await session.connection()
+        tasks.create_task(run_transaction("waiting"))
+        await asyncio.sleep(0)
 
-        await run_transaction("new")
-        await waiting_task
+        @event.listens_for(get_engine().sync_engine, "checkin", once=True)
+        def start_new_transaction(*_):
+            tasks.create_task(run_transaction("new"))
 
     assert names == ["waiting", "new"]
