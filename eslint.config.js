@@ -13,5 +13,20 @@ module.exports = defineConfig([
   {
     files: ['frontend/**/*.test.js', 'frontend/testing/**'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'jest', property: 'useRealTimers', message: 'See testing/testLifecycle.js.' },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "MemberExpression[property.name=/^to(Be|BeNull|Equal|HaveLength)$/][object.arguments.0.callee.object.name='screen']",
+          message:
+            "On failure this matcher prints React's fiber tree, which hangs Jest. Use toBeOnTheScreen, or compare `.length`.",
+        },
+      ],
+    },
   },
 ]);

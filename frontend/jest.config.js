@@ -1,3 +1,6 @@
+// Workers inherit this, so no test depends on the machine's time zone.
+process.env.TZ = 'Europe/Athens';
+
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -14,6 +17,7 @@ function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    clearMocks: true,
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/libraryMocks.js'],
     setupFilesAfterEnv: ['<rootDir>/testing/testLifecycle.js'],
     transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],

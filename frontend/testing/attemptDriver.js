@@ -1,18 +1,8 @@
-/** A student's actions on the assessment screens, for tests that use fake timers. */
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
+import { pressButton } from './actions';
+import { flushUpdates } from './clock';
 import { renderApp } from './renderApp';
 
-export function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-/** Lets a response arrive and its screen render, and then the same for the next screen. */
-export async function flushUpdates() {
-  await advanceTime(1);
-  await advanceTime(1);
-}
-
+/** Opens an assessment screen for the assessment and attempt of testing/assessments.js. */
 export async function openScreen(route, options) {
   const params = { assessmentId: 'assessment-1', attemptId: 'attempt-1' };
   const view = await renderApp({ route, params, ...options });
@@ -20,19 +10,14 @@ export async function openScreen(route, options) {
   return view;
 }
 
-export function restartApp(view, route) {
+export function restartAtScreen(view, route) {
   view.unmount();
   return openScreen(route, { services: view.services });
 }
 
-export async function pressControl(role, name) {
-  // A dialog renders last, above a control of the same name.
-  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
-  await flushUpdates();
-}
-
 export async function submitFromReview() {
-  await pressControl('button', 'All questions');
-  await pressControl('button', 'Submit');
-  await pressControl('button', 'Submit');
+  await pressButton('All questions');
+  await pressButton('Submit');
+  // The confirmation dialog's button has the same name.
+  await pressButton('Submit');
 }

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { createFakeAudio } from './fakeAudio';
 import { server } from './fakeServer';
 
 const API_URL = 'https://api.chiron.invalid';
@@ -54,7 +55,7 @@ export function createFakeServices(overrides) {
         { identifier: 'greek', language: 'el-GR' },
       ]),
     },
-    audio: { createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn(async () => {}) },
+    audio: createFakeAudio(),
     ...overrides,
   };
 }

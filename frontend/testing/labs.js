@@ -1,12 +1,5 @@
+import { getJanuaryTime } from './clock';
 import { server } from './fakeServer';
-
-/** Wednesday 13 January 2027, 09:41, in the time zone of the test run. */
-export const NOW = new Date(2027, 0, 13, 9, 41);
-
-/** Returns the ISO timestamp of a local time in January 2027. */
-export function getJanuaryTime(day, hour = 10, minute = 0) {
-  return new Date(2027, 0, day, hour, minute).toISOString();
-}
 
 export function buildLab(overrides) {
   return {

@@ -1,6 +1,5 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { createFakeAudio } from './fakeAudio';
 import { server } from './fakeServer';
 import { renderApp } from './renderApp';
 
@@ -49,20 +48,15 @@ export function stubLesson(overrides) {
 
 /** Resolves once the slide shows. `getPlayer` returns the latest audio player. */
 export async function renderLessonPlayer({ slideId, services } = {}) {
-  const audio = createFakeAudio();
   const view = await renderApp({
     route: 'LessonPlayer',
     params: { lessonId: 'lesson-1', slideId },
-    services: { ...services, audio },
+    services,
   });
   await screen.findByRole('button', { name: 'Play' });
   await waitFor(() =>
     expect(screen.queryByRole('progressbar', { name: 'Loading' })).not.toBeOnTheScreen(),
   );
+  const { audio } = view.services;
   return Object.assign(view, { audio, getPlayer: () => audio.players.at(-1) });
-}
-
-export async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }

@@ -14,8 +14,9 @@ jest.mock(
 );
 jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageCode: 'en' }]),
-  getCalendars: jest.fn(() => [{ timeZone: 'Europe/Athens' }]),
+  getCalendars: jest.fn(() => [{ timeZone: process.env.TZ }]),
 }));
+jest.mock('expo-keep-awake', () => require('./fakeKeepAwake'));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-crypto', () => {
   const { createHash, getRandomValues, randomUUID } = require('node:crypto');

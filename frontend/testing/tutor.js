@@ -1,15 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { server } from './fakeServer';
+import { buildCourse } from './progress';
 import { renderApp } from './renderApp';
 
-export const COURSE = {
-  id: 'course-1',
-  title: 'Fundamentals of Nursing',
-  term: 'Winter 2027',
-  completedItemCount: 0,
-  totalItemCount: 1,
-};
+export const COURSE = buildCourse();
 export const CONVERSATION_ID = 'conversation-1';
 export const ASK_ROUTE = `POST /conversations/${CONVERSATION_ID}/messages`;
 export const MESSAGES_ROUTE = `GET /conversations/${CONVERSATION_ID}/messages`;

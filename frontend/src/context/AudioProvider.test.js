@@ -1,23 +1,12 @@
 import { act } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { renderHookWithProviders, setAppState } from '../../testing';
+import { isScreenKeptAwake, renderHookWithProviders, setAppState } from '../../testing';
 import { useLanguage } from '../hooks/profile';
 import { useReadAloud } from '../hooks/readAloud';
 import { usePlaybackClaim } from '../hooks/usePlaybackClaim';
 import { useReadingSpeed } from '../hooks/useReadingSpeed';
 import { useSession } from './SessionProvider';
-
-const mockWakeLockTags = new Set();
-
-jest.mock('expo-keep-awake', () => ({
-  useKeepAwake(tag) {
-    require('react').useEffect(() => {
-      mockWakeLockTags.add(tag);
-      return () => mockWakeLockTags.delete(tag);
-    }, [tag]);
-  },
-}));
 
 async function renderAudioHooks({ markdown = 'One. Two.', ...options } = {}) {
   const pauseNarration = jest.fn();
@@ -95,7 +84,7 @@ describe('the wake lock', () => {
 
     await callAction('toggleReading');
 
-    expect(mockWakeLockTags.size).toBe(1);
+    expect(isScreenKeptAwake()).toBe(true);
   });
 
   it('is released when speech stops', async () => {
@@ -104,7 +93,7 @@ describe('the wake lock', () => {
 
     await callAction('stopReading');
 
-    expect(mockWakeLockTags.size).toBe(0);
+    expect(isScreenKeptAwake()).toBe(false);
   });
 });
 

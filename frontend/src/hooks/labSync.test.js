@@ -1,33 +1,28 @@
-import { act } from '@testing-library/react-native';
-
-import { renderWithProviders, server, setOnline } from '../../testing';
-import { buildLab, NOW, stubLabs } from '../../testing/labs';
+import { advanceTime, renderWithProviders, server, setOnline } from '../../testing';
+import { buildLab, stubLabs } from '../../testing/labs';
 import { MAX_REFETCH_DELAY_MS } from './labSync';
 
 const BRIEFING_ROUTE = 'GET /labs/lab-1/briefing';
 
-function advanceTimers() {
-  return act(() => jest.advanceTimersByTimeAsync(MAX_REFETCH_DELAY_MS + 100));
+function waitForRefetch() {
+  return advanceTime(MAX_REFETCH_DELAY_MS + 100);
 }
 
 /** Mounts the providers, which run the hooks, with no screen. */
 async function startApp(options) {
   const view = await renderWithProviders(<></>, options);
-  await advanceTimers();
+  await waitForRefetch();
   return view;
 }
 
 async function emitEvent(type) {
   await server.emitEvent({ type });
-  await advanceTimers();
+  await waitForRefetch();
 }
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: NOW });
   stubLabs([buildLab({ briefingItemCount: 1 })]);
 });
-
-afterEach(() => jest.useRealTimers());
 
 describe('useBriefingPrefetch', () => {
   it('downloads the images of an upcoming briefing with no screen open', async () => {
@@ -59,7 +54,7 @@ describe('useBriefingPrefetch', () => {
     server.stubError(BRIEFING_ROUTE, 503);
 
     await startApp();
-    await advanceTimers();
+    await waitForRefetch();
 
     expect(server.getRequests('GET /labs/lab-2/briefing')).toHaveLength(1);
   });

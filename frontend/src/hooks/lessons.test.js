@@ -1,8 +1,16 @@
 import { act, waitFor } from '@testing-library/react-native';
 
-import { renderHookWithProviders, server, setOnline } from '../../testing';
+import {
+  advanceTime,
+  getJanuaryTime,
+  renderHookWithProviders,
+  server,
+  setOnline,
+} from '../../testing';
 import { buildLesson, PROGRESS_ROUTE, stubLesson } from '../../testing/lessons';
 import { useCourseLessons, useSaveSlideProgress } from './lessons';
+
+const FINISHED_AT = getJanuaryTime(13, 10);
 
 async function finishLessonOffline() {
   const { result } = await renderHookWithProviders(() => ({
@@ -11,37 +19,32 @@ async function finishLessonOffline() {
   }));
   await waitFor(() => expect(result.current.lessons).toBeDefined());
   await setOnline(false);
-  jest.setSystemTime(new Date('2027-01-10T10:01:00Z'));
+  jest.setSystemTime(new Date(FINISHED_AT));
   await act(() => result.current.saveProgress({ slideIndex: 2, isFinished: true }));
   return result;
 }
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date('2027-01-10T10:00:00Z') });
   stubLesson();
 });
-afterEach(() => jest.useRealTimers());
 
 it('lists only the lesson finished offline as completed', async () => {
   server.stub('GET /courses/course-1/lessons', [buildLesson(), buildLesson({ id: 'lesson-2' })]);
 
   const result = await finishLessonOffline();
 
-  expect(result.current.lessons.map((lesson) => lesson.completedAt)).toEqual([
-    '2027-01-10T10:01:00.000Z',
-    null,
-  ]);
+  expect(result.current.lessons.map((lesson) => lesson.completedAt)).toEqual([FINISHED_AT, null]);
 });
 
 it('sends offline progress with the time it was made', async () => {
   await finishLessonOffline();
-  jest.setSystemTime(new Date('2027-01-10T10:05:00Z'));
+  await advanceTime(60_000);
 
   await setOnline(true);
 
   await waitFor(() =>
     expect(server.getRequests(PROGRESS_ROUTE)).toMatchObject([
-      { body: { occurredAt: '2027-01-10T10:01:00.000Z' } },
+      { body: { occurredAt: FINISHED_AT } },
     ]),
   );
 });

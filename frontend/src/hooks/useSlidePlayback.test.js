@@ -1,29 +1,21 @@
 import { act, waitFor } from '@testing-library/react-native';
 
-import { renderHookWithProviders, server, setOnline } from '../../testing';
-import { createFakeAudio } from '../../testing/fakeAudio';
+import { advanceTime, renderHookWithProviders, server, setOnline } from '../../testing';
 import { RECOVERY_INTERVAL_MS } from '../services/queryClient';
 import { useSlidePlayback } from './useSlidePlayback';
 
 const MEDIA_ROUTE = 'GET /media/narration.m4a';
 
 async function renderPlayback({ narrationKey = 'narration.m4a', isPlaying = true } = {}) {
-  const audio = createFakeAudio();
   const onEnd = jest.fn();
   const slide = { id: 'slide-1', narrationKey, durationSec: 15 };
-  const { result } = await renderHookWithProviders(
-    () => useSlidePlayback({ slide, isPlaying, speed: 1, onEnd, onInterrupt: jest.fn() }),
-    { services: { audio } },
+  const { result, services } = await renderHookWithProviders(() =>
+    useSlidePlayback({ slide, isPlaying, speed: 1, onEnd, onInterrupt: jest.fn() }),
   );
   const waitForStatus = (status) =>
     waitFor(() => expect(result.current.narrationStatus).toBe(status));
-  return { audio, onEnd, result, waitForStatus };
+  return { audio: services.audio, onEnd, result, waitForStatus };
 }
-
-const advanceClock = (durationMs) => act(async () => jest.advanceTimersByTime(durationMs));
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 it.each([
   [14_000, 0],
@@ -31,7 +23,7 @@ it.each([
 ])('without narration, after %d ms has ended %d times', async (elapsedMs, expectedCount) => {
   const { onEnd } = await renderPlayback({ narrationKey: null });
 
-  await advanceClock(elapsedMs);
+  await advanceTime(elapsedMs);
 
   expect(onEnd).toHaveBeenCalledTimes(expectedCount);
 });
@@ -42,7 +34,7 @@ it('ends after durationSec when the audio cannot be decoded', async () => {
   await waitForStatus('ready');
 
   await act(async () => audio.players[0].emitStatus({ error: 'Source error' }));
-  await advanceClock(15_000);
+  await advanceTime(15_000);
 
   expect(onEnd).toHaveBeenCalledTimes(1);
 });
@@ -51,7 +43,7 @@ it('waits for a narration that is downloading', async () => {
   server.stubPending(MEDIA_ROUTE);
   const { onEnd } = await renderPlayback();
 
-  await advanceClock(15_000);
+  await advanceTime(15_000);
 
   expect(onEnd).not.toHaveBeenCalled();
 });
@@ -61,8 +53,8 @@ it('keeps its position while a failed download is retried', async () => {
   const { result, waitForStatus } = await renderPlayback();
   await waitForStatus('failed');
 
-  await advanceClock(RECOVERY_INTERVAL_MS);
-  await advanceClock(2000);
+  await advanceTime(RECOVERY_INTERVAL_MS);
+  await advanceTime(2000);
 
   expect(result.current.positionSec).toBe(12);
 });

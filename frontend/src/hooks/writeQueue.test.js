@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { renderHookWithProviders, server, setOnline } from '../../testing';
+import { flushUpdates, renderHookWithProviders, server, setOnline } from '../../testing';
 import httpClient from '../api/httpClient';
 import { courseKeys, useCourses } from './courses';
 import {
@@ -37,16 +37,10 @@ async function renderNote(options) {
   return { ...view, renderedTexts, saveNote };
 }
 
-function flushUpdates() {
-  return act(() => jest.advanceTimersByTimeAsync(10));
-}
-
 beforeEach(() => {
-  jest.useFakeTimers();
   server.stub('GET /note', { text: 'old' });
   server.stub('PUT /note', ({ body }) => server.stub('GET /note', body));
 });
-afterEach(() => jest.useRealTimers());
 
 it('shows an offline write at once', async () => {
   const { renderedTexts, saveNote } = await renderNote();

@@ -1,6 +1,6 @@
 import { refresh } from '@react-native-community/netinfo';
 
-import { setAppState } from '../../testing/fakeDevice';
+import { setAppState } from '../../testing';
 
 it('reads connectivity again on the return to the foreground', async () => {
   await setAppState('background');

@@ -8,10 +8,8 @@ const ROUTE = 'GET /media/a.pdf';
 const IMAGE_KEYS = ['1.png', '2.png', '3.png', '4.png', '5.png', '6.png'];
 
 beforeEach(() => {
-  jest.useFakeTimers();
   server.stub(ROUTE, {});
 });
-afterEach(() => jest.useRealTimers());
 
 it('shares one download between concurrent and later requests', async () => {
   const { mediaCache } = await startSignedIn();

@@ -1,6 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 
 import {
+  advanceTime,
   buildTokens,
   createNetworkError,
   renderHookWithProviders,
@@ -15,18 +16,11 @@ import { writeTokens } from './session/tokenStorage';
 const ROUTE = 'GET /courses';
 const COURSES = [{ id: 'course-1', title: 'Clinical Pharmacology' }];
 
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
 async function renderCourses(expectedStatus) {
   const view = await renderHookWithProviders(() => ({ ...useCourses() }));
   await waitFor(() => expect(view.result.current.status).toBe(expectedStatus));
   return view;
 }
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 it.each([
   ['offline', () => setOnline(false)],

@@ -15,9 +15,6 @@ function dropConnection(closeCode = 1006) {
   return Date.now() - closedAt;
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('sends the token in the first message, not in the URL', async () => {
   const tokens = buildTokens();
   await startSignedIn(tokens);

@@ -1,4 +1,4 @@
-import { createHttpError, server, setOnline, STUDENT_ID } from '../../testing';
+import { createHttpError, flushUpdates, NOW, server, setOnline, STUDENT_ID } from '../../testing';
 import { expireSignIn, restartApp, signInStudent, startSignedIn } from '../../testing/session';
 import httpClient from '../api/httpClient';
 import { MAX_BACKOFF_DELAY_MS } from './backoff';
@@ -14,10 +14,6 @@ function getSentTexts() {
   return server.getRequests(ROUTE).map(({ body }) => body.text);
 }
 
-function flushPromises() {
-  return jest.advanceTimersByTimeAsync(0);
-}
-
 async function enqueueOffline(...texts) {
   const session = await startSignedIn();
   await setOnline(false);
@@ -27,14 +23,12 @@ async function enqueueOffline(...texts) {
 
 async function reconnectDevice() {
   await setOnline(true);
-  await flushPromises();
+  await flushUpdates();
 }
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date('2027-01-08T09:00:00Z') });
   server.stub(ROUTE, {});
 });
-afterEach(() => jest.useRealTimers());
 
 it('sends an offline write on reconnect, with the time it was made', async () => {
   await enqueueOffline('first');
@@ -43,7 +37,7 @@ it('sends an offline write on reconnect, with the time it was made', async () =>
   await reconnectDevice();
 
   expect(server.getRequests(ROUTE)).toMatchObject([
-    { body: { text: 'first', createdAt: '2027-01-08T09:00:00.000Z' } },
+    { body: { text: 'first', createdAt: NOW.toISOString() } },
   ]);
 });
 
@@ -54,7 +48,7 @@ it('sends stored writes in order at the next start', async () => {
   await reconnectDevice();
 
   await restartApp(session);
-  await flushPromises();
+  await flushUpdates();
 
   expect(getSentTexts()).toEqual(texts);
 });
@@ -65,7 +59,7 @@ it('sends one write at a time', async () => {
 
   await writeQueue.enqueueWrite(type, 'first');
   await writeQueue.enqueueWrite(type, 'second');
-  await flushPromises();
+  await flushUpdates();
 
   expect(getSentTexts()).toEqual(['first']);
 });
@@ -75,7 +69,7 @@ it('does not send an accepted write again after a restart', async () => {
   await reconnectDevice();
 
   await restartApp(session);
-  await flushPromises();
+  await flushUpdates();
 
   expect(getSentTexts()).toEqual(['first']);
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderWithProviders } from '../../../testing';
-import { buildLab, getJanuaryTime, NOW } from '../../../testing/labs';
+import { getJanuaryTime, NOW, renderWithProviders } from '../../../testing';
+import { buildLab } from '../../../testing/labs';
 import LabRow from './LabRow';
 
 it.each([
@@ -25,5 +25,5 @@ it('does not call a completed lab overdue', async () => {
 
   await renderWithProviders(<LabRow lab={lab} now={NOW} />);
 
-  expect(screen.queryByText(/overdue/)).toBeNull();
+  expect(screen.queryByText(/overdue/)).not.toBeOnTheScreen();
 });

@@ -69,13 +69,13 @@ it('reports the zero-based index of a pressed citation', async () => {
 it.each(['', 'One\n\nTwo **thr', TABLE])('shows one dot while %j streams', async (markdown) => {
   await renderWithProviders(<MarkdownText markdown={markdown} isStreaming />);
 
-  expect(screen.getAllByTestId('streaming-dot')).toHaveLength(1);
+  expect(screen.getAllByTestId('streaming-dot').length).toBe(1);
 });
 
 it('shows no dot after a complete answer', async () => {
   await renderWithProviders(<MarkdownText markdown="Rest." />);
 
-  expect(screen.queryByTestId('streaming-dot')).toBeNull();
+  expect(screen.queryByTestId('streaming-dot')).not.toBeOnTheScreen();
 });
 
 it('highlights a single table row', async () => {

@@ -75,5 +75,5 @@ it('puts no button in a failed thumbnail', async () => {
 
   fireEvent(await screen.findByLabelText(LABEL), 'error');
 
-  expect(screen.queryByRole('button')).toBeNull();
+  expect(screen.queryByRole('button')).not.toBeOnTheScreen();
 });

@@ -1,11 +1,11 @@
-import { act } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { renderWithProviders } from '../../../testing';
+import { flushUpdates, renderWithProviders } from '../../../testing';
 import ZoomableView from './ZoomableView';
 
-function doubleTap() {
-  return act(async () => fireGestureHandler(getByGestureTestId('zoom-double-tap')));
+async function doubleTap() {
+  fireGestureHandler(getByGestureTestId('zoom-double-tap'));
+  await flushUpdates();
 }
 
 it('zooms in on a double tap and out on the next', async () => {

@@ -4,14 +4,17 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { Platform, View } from 'react-native';
 
-import { renderWithProviders, setAppState, setOnline } from '../../../testing';
+import {
+  flushUpdates,
+  pressButton,
+  renderWithProviders,
+  setAppState,
+  setOnline,
+} from '../../../testing';
 import { useReadAloud, useSpokenBlockIndex } from '../../hooks/readAloud';
 import MarkdownText from '../markdown/MarkdownText';
 import ReadAloudBar from './ReadAloudBar';
 import SpeakerButton from './SpeakerButton';
-
-// The stack navigator updates its animated values from timers.
-jest.useFakeTimers();
 
 const Stack = createStackNavigator();
 const navigationRef = createNavigationContainerRef();
@@ -41,9 +44,10 @@ function AnswersScreen() {
   );
 }
 
-/** Presses the first button with that name. */
-function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getAllByRole('button', { name })[0]));
+/** Starts the first answer that is not being read. */
+async function startReading() {
+  fireEvent.press(screen.getAllByRole('button', { name: 'Read aloud' })[0]);
+  await flushUpdates();
 }
 
 function getSpokenTexts() {
@@ -56,8 +60,8 @@ function emitEngineEvent(callbackName, callIndex = -1) {
 }
 
 function expectIdlePlayer() {
-  expect(screen.queryByRole('button', { name: 'Stop reading' })).toBeNull();
-  expect(screen.queryByRole('progressbar')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Stop reading' })).not.toBeOnTheScreen();
+  expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen();
 }
 
 beforeEach(async () => {
@@ -73,7 +77,7 @@ beforeEach(async () => {
 });
 
 describe('while reading', () => {
-  beforeEach(() => pressButton('Read aloud'));
+  beforeEach(startReading);
 
   it('speaks the next sentence when one ends', async () => {
     await emitEngineEvent('onDone');
@@ -117,7 +121,7 @@ describe('while reading', () => {
   });
 
   it('stops the current speech before another answer starts', async () => {
-    await pressButton('Read aloud');
+    await startReading();
 
     expect(getSpokenTexts()).toEqual(['Sit.', 'Listen.']);
     expect(speechEngine.stop.mock.invocationCallOrder[0]).toBeLessThan(
@@ -126,7 +130,7 @@ describe('while reading', () => {
   });
 
   it.each(['onDone', 'onStopped', 'onError'])('ignores a late %s', async (callbackName) => {
-    await pressButton('Read aloud');
+    await startReading();
 
     await emitEngineEvent(callbackName, 0);
 
@@ -198,7 +202,7 @@ describe('while reading', () => {
 it('speaks offline', async () => {
   await setOnline(false);
 
-  await pressButton('Read aloud');
+  await startReading();
 
   expect(getSpokenTexts()).toEqual(['Sit.']);
 });
@@ -210,7 +214,7 @@ it('stays silent when stopped before the engine has listed its voices', async ()
       resolveVoices = resolve;
     }),
   );
-  await pressButton('Read aloud');
+  await startReading();
   await pressButton('Stop reading');
 
   await act(async () => resolveVoices([{ language: 'en-US' }]));
@@ -221,16 +225,16 @@ it('stays silent when stopped before the engine has listed its voices', async ()
 it('speaks, with a silent mode hint on iOS, if the audio session fails', async () => {
   audio.setAudioModeAsync.mockRejectedValue(new Error('setCategory failed'));
 
-  await pressButton('Read aloud');
+  await startReading();
 
   expect(getSpokenTexts()).toEqual(['Sit.']);
-  expect(screen.queryAllByText(/silent mode/)).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+  expect(screen.queryAllByText(/silent mode/).length).toBe(Platform.OS === 'ios' ? 1 : 0);
 });
 
 describe('without a voice for the language', () => {
   beforeEach(async () => {
     speechEngine.getAvailableVoicesAsync.mockResolvedValueOnce([{ language: 'el-GR' }]);
-    await pressButton('Read aloud');
+    await startReading();
   });
 
   it('does not speak in another language', () => {
@@ -248,7 +252,7 @@ describe('without a voice for the language', () => {
   });
 
   it('speaks once the voice is installed', async () => {
-    await pressButton('Read aloud');
+    await startReading();
 
     expect(getSpokenTexts()).toEqual(['Sit.']);
   });

@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { renderWithProviders } from '../../../testing';
+import { advanceTime, renderWithProviders } from '../../../testing';
 import RefusalNotice from './RefusalNotice';
 
 const MINUTE_MS = 60_000;
@@ -10,14 +10,11 @@ function renderRateLimit({ minuteCount }) {
   return renderWithProviders(<RefusalNotice turns={[{ failure }]} />);
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('RefusalNotice', () => {
   it('counts down the minutes of the rate limit', async () => {
     await renderRateLimit({ minuteCount: 2 });
 
-    await act(async () => jest.advanceTimersByTime(MINUTE_MS));
+    await advanceTime(MINUTE_MS);
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Try again in 1 minute$/);
   });
@@ -25,8 +22,8 @@ describe('RefusalNotice', () => {
   it('disappears when the rate limit ends', async () => {
     await renderRateLimit({ minuteCount: 1 });
 
-    await act(async () => jest.advanceTimersByTime(MINUTE_MS));
+    await advanceTime(MINUTE_MS);
 
-    expect(screen.queryByRole('alert')).toBeNull();
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 });

@@ -1,6 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { renderWithProviders } from '../../../testing';
+import { pressButton, renderWithProviders } from '../../../testing';
 import AppErrorBoundary from './AppErrorBoundary';
 import AppText from './AppText';
 
@@ -20,7 +20,6 @@ function renderFailingContent() {
 describe('AppErrorBoundary', () => {
   // React logs every error that a boundary catches.
   beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
-  afterEach(() => console.error.mockRestore());
 
   it('shows the recovery screen after a render error', async () => {
     await renderFailingContent();
@@ -32,7 +31,7 @@ describe('AppErrorBoundary', () => {
     await renderFailingContent();
     Content.mockImplementation(() => <AppText>Recovered</AppText>);
 
-    await userEvent.press(screen.getByRole('button', { name: 'Restart Chiron' }));
+    await pressButton('Restart Chiron');
 
     expect(screen.getByText('Recovered')).toBeOnTheScreen();
   });

@@ -21,7 +21,7 @@ it('hides the background from screen readers while it is visible', async () => {
   await renderWithProviders(<ModalScreen visibilities={[true]} />);
 
   expect(await screen.findByText('Content 0')).toBeOnTheScreen();
-  expect(screen.queryByText('Background')).toBeNull();
+  expect(screen.queryByText('Background')).not.toBeOnTheScreen();
 });
 
 it('keeps the background hidden while another modal is visible', async () => {
@@ -29,7 +29,7 @@ it('keeps the background hidden while another modal is visible', async () => {
 
   screen.rerender(<ModalScreen visibilities={[true]} />);
 
-  expect(screen.queryByText('Background')).toBeNull();
+  expect(screen.queryByText('Background')).not.toBeOnTheScreen();
 });
 
 it.each([

@@ -1,6 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { renderWithProviders } from '../../../testing';
+import { pressButton, renderWithProviders } from '../../../testing';
 import AppText from './AppText';
 import QueryView from './QueryView';
 
@@ -34,7 +34,7 @@ describe('QueryView', () => {
     const refetch = jest.fn();
     await renderQuery({ isError: true, error: { code: 'network' }, refetch });
 
-    await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     expect(refetch).toHaveBeenCalledTimes(1);
   });

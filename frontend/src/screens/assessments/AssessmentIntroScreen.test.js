@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { server, setOnline } from '../../../testing';
+import { advanceTime, flushUpdates, pressButton, server, setOnline } from '../../../testing';
 import {
   ASSESSMENT_ROUTE,
   buildAssessment,
@@ -8,13 +8,7 @@ import {
   START_ROUTE,
   stubAttemptRoutes,
 } from '../../../testing/assessments';
-import {
-  advanceTime,
-  flushUpdates,
-  openScreen,
-  pressControl,
-  restartApp,
-} from '../../../testing/attemptDriver';
+import { openScreen, restartAtScreen } from '../../../testing/attemptDriver';
 
 const EARLIER_RESULT = buildResult({ id: 'attempt-0' });
 
@@ -24,11 +18,9 @@ function openIntro(overrides) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   stubAttemptRoutes();
   server.stub('GET /attempts/attempt-0', EARLIER_RESULT);
 });
-afterEach(() => jest.useRealTimers());
 
 describe('AssessmentIntroScreen', () => {
   it.each([
@@ -44,7 +36,7 @@ describe('AssessmentIntroScreen', () => {
   it('opens the first question on Start', async () => {
     await openIntro();
 
-    await pressControl('button', 'Start');
+    await pressButton('Start');
 
     expect(screen.getByRole('heading', { name: 'Question 1 of 3' })).toBeOnTheScreen();
   });
@@ -57,7 +49,7 @@ describe('AssessmentIntroScreen', () => {
     await openIntro(overrides);
 
     expect(screen.getByText(reason)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /^Start/, disabled: false })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^Start/, disabled: false })).not.toBeOnTheScreen();
   });
 
   it('does not start offline', async () => {
@@ -82,7 +74,7 @@ describe('AssessmentIntroScreen', () => {
     server.stubError(START_ROUTE, 409, { code: 'assessment_closed' });
     await openIntro();
 
-    await pressControl('button', 'Start');
+    await pressButton('Start');
 
     expect(screen.getByText('This assessment has closed.')).toBeOnTheScreen();
   });
@@ -90,11 +82,11 @@ describe('AssessmentIntroScreen', () => {
   it('resumes offline when the connection dropped right after the start', async () => {
     const view = await openIntro();
     server.stubNetworkError(ASSESSMENT_ROUTE);
-    await pressControl('button', 'Start');
+    await pressButton('Start');
     await setOnline(false);
-    await restartApp(view, 'AssessmentIntro');
+    await restartAtScreen(view, 'AssessmentIntro');
 
-    await pressControl('button', 'Resume');
+    await pressButton('Resume');
 
     expect(screen.getByText('Stem 1')).toBeOnTheScreen();
   });
@@ -102,20 +94,20 @@ describe('AssessmentIntroScreen', () => {
   it('opens an earlier result', async () => {
     await openIntro({ attempts: [EARLIER_RESULT] });
 
-    await pressControl('button', /Attempt 1/);
+    await pressButton(/Attempt 1/);
 
     expect(screen.getByText('Explanation 1')).toBeOnTheScreen();
   });
 
   it("removes an earlier result's answer keys from the phone when a retake starts", async () => {
     const view = await openIntro({ attempts: [EARLIER_RESULT] });
-    await pressControl('button', /Attempt 1/);
-    await pressControl('button', 'Close');
-    await pressControl('button', 'Start a new attempt');
+    await pressButton(/Attempt 1/);
+    await pressButton('Close');
+    await pressButton('Start a new attempt');
     await setOnline(false);
-    await restartApp(view, 'AssessmentIntro');
+    await restartAtScreen(view, 'AssessmentIntro');
 
-    await pressControl('button', /Attempt 1/);
+    await pressButton(/Attempt 1/);
 
     expect(screen.getByText('Not saved on this phone yet')).toBeOnTheScreen();
   });

@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { server, setOnline } from '../../../testing';
+import {
+  advanceTime,
+  flushUpdates,
+  pressButton,
+  pressControl,
+  server,
+  setOnline,
+} from '../../../testing';
 import {
   ATTEMPT_ROUTE,
   buildAnswer,
@@ -11,14 +18,7 @@ import {
   stubAttemptRoutes,
   SUBMIT_ROUTE,
 } from '../../../testing/assessments';
-import {
-  advanceTime,
-  flushUpdates,
-  openScreen,
-  pressControl,
-  restartApp,
-  submitFromReview,
-} from '../../../testing/attemptDriver';
+import { openScreen, restartAtScreen, submitFromReview } from '../../../testing/attemptDriver';
 
 async function answerOffline() {
   const view = await openScreen('Attempt');
@@ -35,17 +35,15 @@ async function restartOnline(view, route) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   stubAttemptRoutes();
 });
-afterEach(() => jest.useRealTimers());
 
 describe('saving', () => {
   it('sends the whole set with an increasing revision', async () => {
     await openScreen('Attempt');
 
     await pressControl('radio', 'B. Brachial');
-    await pressControl('button', 'Next');
+    await pressButton('Next');
     await pressControl('checkbox', 'Flag for review');
 
     expect(server.getRequests(SAVE_ROUTE).map(({ body }) => body)).toEqual([
@@ -67,9 +65,14 @@ describe('saving', () => {
     expect(getLastBody(SAVE_ROUTE)).toEqual({ revision: 2, answers: [buildAnswer(1, 2)] });
   });
 
-  it('says that an answer is only on the phone until the server has it', async () => {
+  it('says that an answer is only on the phone while offline', async () => {
     await answerOffline();
+
     expect(screen.getByText('Saved on this phone only')).toBeOnTheScreen();
+  });
+
+  it('says that an offline answer is saved after reconnection', async () => {
+    await answerOffline();
 
     await setOnline(true);
 
@@ -92,9 +95,9 @@ describe('saving', () => {
   });
 
   it('shows the last choice after a restart offline', async () => {
-    await restartApp(await answerOffline(), 'Attempt');
+    await restartAtScreen(await answerOffline(), 'Attempt');
 
-    await pressControl('button', 'Previous');
+    await pressButton('Previous');
 
     expect(screen.getByRole('radio', { name: 'C. Carotid' })).toBeChecked();
   });
@@ -106,9 +109,9 @@ describe('saving', () => {
   });
 
   it('warns before a sign-out that would discard an answer', async () => {
-    await restartApp(await answerOffline(), 'Profile');
+    await restartAtScreen(await answerOffline(), 'Profile');
 
-    await pressControl('button', 'Sign out');
+    await pressButton('Sign out');
 
     expect(screen.getByRole('button', { name: 'Cancel' })).toBeOnTheScreen();
   });
@@ -143,7 +146,7 @@ describe('review', () => {
   beforeEach(async () => {
     stubAttemptRoutes({ revision: 2, answers: [buildAnswer(1, 0), buildAnswer(3, null, true)] });
     await openScreen('Attempt');
-    await pressControl('button', 'All questions');
+    await pressButton('All questions');
   });
 
   it('names the unanswered questions', () => {
@@ -151,19 +154,19 @@ describe('review', () => {
   });
 
   it('opens a question from the grid', async () => {
-    await pressControl('button', 'Question 3, unanswered, flagged');
+    await pressButton('Question 3, unanswered, flagged');
 
     expect(screen.getByText('Stem 3')).toBeOnTheScreen();
   });
 
   it('goes back to the question', async () => {
-    await pressControl('button', 'Back');
+    await pressButton('Back');
 
     expect(screen.getByText('Stem 2')).toBeOnTheScreen();
   });
 
   it('asks for confirmation before submitting', async () => {
-    await pressControl('button', 'Submit');
+    await pressButton('Submit');
 
     expect(screen.getByText('Submit your answers?')).toBeOnTheScreen();
     expect(server.getRequests(SUBMIT_ROUTE)).toEqual([]);
@@ -183,10 +186,17 @@ describe('submitting', () => {
     });
   });
 
-  it('waits visibly offline and completes on reconnection', async () => {
+  it('waits visibly offline', async () => {
+    await answerOffline();
+
+    await submitFromReview();
+
+    expect(screen.getByText('Waiting to submit')).toBeOnTheScreen();
+  });
+
+  it('completes a waiting submission on reconnection', async () => {
     await answerOffline();
     await submitFromReview();
-    expect(screen.getByText('Waiting to submit')).toBeOnTheScreen();
 
     await setOnline(true);
 
@@ -218,11 +228,11 @@ describe('leaving', () => {
     ['Leave', 0],
   ])('asks first, and obeys %s', async (buttonName, expectedCount) => {
     await openScreen('Attempt');
-    await pressControl('button', 'Close');
+    await pressButton('Close');
 
-    await pressControl('button', buttonName);
+    await pressButton(buttonName);
     await advanceTime(1000);
 
-    expect(screen.queryAllByText('Stem 1')).toHaveLength(expectedCount);
+    expect(screen.queryAllByText('Stem 1').length).toBe(expectedCount);
   });
 });

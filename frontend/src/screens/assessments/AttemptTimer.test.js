@@ -1,8 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { useKeepAwake } from 'expo-keep-awake';
 import { AccessibilityInfo } from 'react-native';
 
-import { server, setAppState, setOnline } from '../../../testing';
+import {
+  advanceTime,
+  flushUpdates,
+  isScreenKeptAwake,
+  pressControl,
+  server,
+  setAppState,
+  setOnline,
+} from '../../../testing';
 import {
   buildAnswer,
   buildAttempt,
@@ -11,17 +18,10 @@ import {
   stubAttemptRoutes,
   SUBMIT_ROUTE,
 } from '../../../testing/assessments';
-import {
-  advanceTime,
-  flushUpdates,
-  openScreen,
-  pressControl,
-  restartApp,
-} from '../../../testing/attemptDriver';
+import { openScreen, restartAtScreen } from '../../../testing/attemptDriver';
 import AppText from '../../components/ui/AppText';
 import { lightColors } from '../../styles/colors';
 
-jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('../../components/ui/AppText', () =>
   jest.fn(jest.requireActual('../../components/ui/AppText').default),
 );
@@ -44,11 +44,9 @@ async function suspendDevice({ serverDurationMs, deviceDurationMs }) {
 
 beforeEach(() => {
   // The phone's clock is 5 minutes fast in every test.
-  jest.useFakeTimers({ now: STARTED_AT + 5 * MINUTE_MS });
-  useKeepAwake.mockClear();
+  jest.setSystemTime(STARTED_AT + 5 * MINUTE_MS);
   serverClock = stubAttemptRoutes();
 });
-afterEach(() => jest.useRealTimers());
 
 describe('the countdown', () => {
   it("ignores a change of the phone's clock", async () => {
@@ -94,7 +92,7 @@ describe('the countdown', () => {
     await setOnline(false);
     moveDeviceClock(40_000);
 
-    await restartApp(view, 'Attempt');
+    await restartAtScreen(view, 'Attempt');
 
     expect(screen.getByText('1:20')).toBeOnTheScreen();
   });
@@ -142,6 +140,13 @@ describe('the countdown', () => {
       answers: [buildAnswer(1, 2)],
       isAutomatic: true,
     });
+  });
+
+  it('leads to a result that says it was submitted automatically', async () => {
+    await openScreen('Attempt');
+
+    await advanceTime(2 * MINUTE_MS);
+
     expect(await screen.findByText(/submitted automatically/)).toBeOnTheScreen();
   });
 
@@ -160,7 +165,7 @@ describe('the countdown', () => {
   it('keeps the screen awake', async () => {
     await openScreen('Attempt');
 
-    expect(useKeepAwake).toHaveBeenCalled();
+    expect(isScreenKeptAwake()).toBe(true);
   });
 });
 
@@ -173,12 +178,12 @@ describe('an untimed attempt', () => {
     await openScreen('Attempt');
 
     expect(screen.getByText('Stem 1')).toBeOnTheScreen();
-    expect(screen.queryByRole('timer')).toBeNull();
+    expect(screen.queryByRole('timer')).not.toBeOnTheScreen();
   });
 
   it('lets the screen sleep', async () => {
     await openScreen('Attempt');
 
-    expect(useKeepAwake).not.toHaveBeenCalled();
+    expect(isScreenKeptAwake()).toBe(false);
   });
 });

@@ -1,13 +1,20 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildTokenResponse, server, stubCancelledLogin, stubHostedLogin } from '../../../testing';
+import {
+  buildTokenResponse,
+  pressButton,
+  pressControl,
+  server,
+  stubCancelledLogin,
+  stubHostedLogin,
+} from '../../../testing';
 import { renderApp } from '../../../testing/renderApp';
 
 const SIGN_IN_LABEL = 'Sign in with your institution';
 
 async function startSignIn() {
   await renderApp({ isSignedIn: false });
-  await userEvent.press(screen.getByRole('button', { name: SIGN_IN_LABEL }));
+  await pressButton(SIGN_IN_LABEL);
 }
 
 describe('SignInScreen', () => {
@@ -29,7 +36,7 @@ describe('SignInScreen', () => {
   it('switches to Greek before sign-in', async () => {
     await renderApp({ isSignedIn: false });
 
-    await userEvent.press(screen.getByRole('radio', { name: 'Ελληνικά' }));
+    await pressControl('radio', 'Ελληνικά');
 
     expect(screen.getByRole('button', { name: 'Σύνδεση μέσω ιδρύματος' })).toBeOnTheScreen();
   });
@@ -78,7 +85,7 @@ describe('SignInScreen', () => {
     stubHostedLogin({ error: 'account_unavailable' });
     await startSignIn();
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Use another account' }));
+    await pressButton('Use another account');
 
     expect(screen.getByRole('button', { name: SIGN_IN_LABEL })).toBeEnabled();
   });

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { server, setOnline } from '../../../testing';
+import { pressButton, pressControl, server, setOnline } from '../../../testing';
 import { buildLab, stubLabs } from '../../../testing/labs';
 import { buildCourse } from '../../../testing/progress';
 import { renderApp } from '../../../testing/renderApp';
@@ -33,10 +33,6 @@ const ASSESSMENT = {
 };
 const DOCUMENT = { id: 'document-1', title: 'Handbook', pageCount: 24 };
 
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 function openCourse() {
   return renderApp({ route: 'CourseDetail', params: { courseId: 'course-1' } });
 }
@@ -56,7 +52,7 @@ beforeEach(() => {
 it('opens from a card that shows the term and the progress', async () => {
   await renderApp({ route: 'Courses' });
 
-  await pressControl('button', 'Fundamentals of Nursing, Winter 2027, 7 of 12 completed');
+  await pressButton('Fundamentals of Nursing, Winter 2027, 7 of 12 completed');
 
   expect(await screen.findByText('58%')).toBeOnTheScreen();
 });
@@ -115,7 +111,7 @@ describe('a course without items', () => {
     await openCourse();
 
     expect(await screen.findByText('Nothing to complete yet')).toBeOnTheScreen();
-    expect(screen.queryAllByRole('radio')).toEqual([]);
+    expect(screen.queryByRole('radio')).not.toBeOnTheScreen();
   });
 
   it('still lists its documents', async () => {
@@ -128,7 +124,7 @@ describe('a course without items', () => {
 it('opens a document', async () => {
   await openCourse();
 
-  await pressControl('button', /Handbook/);
+  await pressButton(/Handbook/);
 
   await waitFor(() => expect(server.getRequests('GET /documents/document-1')).toHaveLength(1));
 });
@@ -139,7 +135,7 @@ it('reloads a failed section on Retry', async () => {
   await screen.findByRole('button', { name: 'Retry' });
   server.stub(DOCUMENTS_ROUTE, [DOCUMENT]);
 
-  await pressControl('button', 'Retry');
+  await pressButton('Retry');
 
   expect(await screen.findByText('Handbook')).toBeOnTheScreen();
 });
@@ -149,7 +145,7 @@ it('shows the cached labs of a course that is first opened offline', async () =>
   await screen.findByText('Fundamentals of Nursing');
   await setOnline(false);
 
-  await pressControl('button', /^Fundamentals of Nursing/);
+  await pressButton(/^Fundamentals of Nursing/);
   await pressControl('radio', 'Labs');
 
   expect(await screen.findByText('Own lab')).toBeOnTheScreen();

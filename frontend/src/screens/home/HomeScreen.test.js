@@ -1,8 +1,16 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { server, setAppState, setOnline } from '../../../testing';
-import { buildLab, getJanuaryTime, NOW, stubLabs } from '../../../testing/labs';
+import {
+  advanceTime,
+  flushUpdates,
+  getJanuaryTime,
+  pressButton,
+  pullToRefresh,
+  server,
+  setAppState,
+  setOnline,
+} from '../../../testing';
+import { buildLab, stubLabs } from '../../../testing/labs';
 import { buildCourse, buildWeek } from '../../../testing/progress';
 import { renderApp } from '../../../testing/renderApp';
 
@@ -20,28 +28,17 @@ function stubWeek(overrides) {
   server.stub('GET /home/week', buildWeek(overrides));
 }
 
-function advanceTime(durationMs = 100) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
 async function openHome(weekOverrides, renderOptions) {
   stubWeek(weekOverrides);
   const view = await renderApp(renderOptions);
-  await advanceTime();
+  await flushUpdates();
   return view;
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime();
-}
-
 beforeEach(() => {
-  jest.useFakeTimers({ now: NOW });
   server.stub('GET /courses', [buildCourse()]);
   stubLabs([LAB]);
 });
-afterEach(() => jest.useRealTimers());
 
 describe('cards', () => {
   it.each([
@@ -153,13 +150,13 @@ describe('refetching', () => {
   });
 
   it.each([
-    ['a pull', () => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh')],
+    ['a pull', pullToRefresh],
     ['midnight', () => jest.setSystemTime(new Date(getJanuaryTime(14, 0)))],
     [
       'a return to the tab',
       async () => {
         fireEvent.press(screen.getByLabelText('Labs'));
-        await advanceTime();
+        await flushUpdates();
         fireEvent.press(screen.getByLabelText('Home'));
       },
     ],

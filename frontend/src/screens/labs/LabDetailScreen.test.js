@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Image } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { server, setOnline } from '../../../testing';
-import { buildLab, NOW, stubLabs } from '../../../testing/labs';
+import { advanceTime, flushUpdates, pressButton, server, setOnline } from '../../../testing';
+import { buildLab, stubLabs } from '../../../testing/labs';
 import { renderApp } from '../../../testing/renderApp';
 import { MAX_REFETCH_DELAY_MS } from '../../hooks/labSync';
 
@@ -12,37 +12,25 @@ const DETAIL_ROUTE = { route: 'LabDetail', params: { labId: 'lab-1' } };
 const VIEW_ROUTE = 'PUT /labs/lab-1/briefing-view';
 const COMPLETION_ROUTE = 'PUT /labs/lab-1/completion';
 
-function advanceTimers(durationMs = 100) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
 async function openLab(fields) {
   stubLabs([buildLab(fields)]);
   const view = await renderApp(DETAIL_ROUTE);
   await screen.findByRole('heading', { name: /Step 1|Briefing not yet available/ });
-  await advanceTimers();
+  await flushUpdates();
   return view;
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTimers();
 }
 
 async function changeLabsOnServer(labs) {
   stubLabs(labs);
   await server.emitEvent({ type: 'labs.changed' });
-  await advanceTimers(MAX_REFETCH_DELAY_MS);
+  await advanceTime(MAX_REFETCH_DELAY_MS);
 }
-
-beforeEach(() => jest.useFakeTimers({ now: NOW }));
-afterEach(() => jest.useRealTimers());
 
 describe('the deck', () => {
   it('exposes only the current card to a screen reader', async () => {
     await openLab();
 
-    expect(screen.getAllByRole('heading', { name: /Step/ })).toHaveLength(1);
+    expect(screen.getAllByRole('heading', { name: /Step/ }).length).toBe(1);
   });
 
   it.each([
@@ -67,7 +55,7 @@ describe('the deck', () => {
     const events = [State.BEGAN, State.ACTIVE, finalState].map((state) => ({ state, ...drag }));
 
     await act(async () => fireGestureHandler(getByGestureTestId('deck-swipe'), events));
-    await advanceTimers();
+    await flushUpdates();
 
     expect(screen.getByText(expectedCounter)).toBeOnTheScreen();
   });
@@ -109,7 +97,7 @@ describe('the briefing', () => {
   it('is a plain page when it has one item', async () => {
     await openLab({ briefingItemCount: 1 });
 
-    expect(screen.queryByLabelText('Briefing cards')).toBeNull();
+    expect(screen.queryByLabelText('Briefing cards')).not.toBeOnTheScreen();
   });
 
   it('records one view however many cards are read', async () => {
@@ -129,7 +117,7 @@ describe('the briefing', () => {
   it('opens offline after a restart without having been opened before', async () => {
     stubLabs([buildLab()]);
     const { services, unmount } = await renderApp({ route: 'Profile' });
-    await advanceTimers();
+    await flushUpdates();
     unmount();
     await setOnline(false);
 
@@ -147,7 +135,6 @@ describe('the briefing', () => {
   });
 
   it('opens an image full screen', async () => {
-    jest.spyOn(Image, 'getSize').mockImplementation((uri, onSuccess) => onSuccess(1200, 750));
     await openLab();
 
     await pressButton('View the image full screen');
@@ -200,7 +187,7 @@ describe('completion', () => {
     await setOnline(false);
     const changedAt = new Date().toISOString();
     await pressButton('Mark as completed');
-    await advanceTimers(10_000);
+    await advanceTime(10_000);
 
     await setOnline(true);
 

@@ -1,8 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { server } from '../../../testing';
-import { buildLab, getJanuaryTime, NOW, stubLabs } from '../../../testing/labs';
+import {
+  advanceTime,
+  flushUpdates,
+  getJanuaryTime,
+  pressButton,
+  pressControl,
+  pullToRefresh,
+  server,
+} from '../../../testing';
+import { buildLab, stubLabs } from '../../../testing/labs';
 import { renderApp } from '../../../testing/renderApp';
 
 const COURSES = [
@@ -22,19 +29,12 @@ async function openList(labs = buildSampleLabs(), params = undefined) {
   stubLabs(labs);
   server.stub('GET /courses', COURSES);
   await renderApp({ route: 'Labs', params });
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await flushUpdates();
 }
 
 function listTitles() {
   return screen.queryAllByText(/^Lab \w+$/).map((text) => text.props.children);
 }
-
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-beforeEach(() => jest.useFakeTimers({ now: NOW }));
-afterEach(() => jest.useRealTimers());
 
 it('lists each lab under the heading of its group', async () => {
   await openList();
@@ -48,7 +48,7 @@ it('lists each lab under the heading of its group', async () => {
 it('moves a lab to Overdue when its time passes', async () => {
   await openList([buildLab({ dueAt: getJanuaryTime(13, 9, 42) })]);
 
-  await act(() => jest.advanceTimersByTimeAsync(2 * 60_000));
+  await advanceTime(2 * 60_000);
 
   expect(screen.getByRole('heading', { name: 'Overdue' })).toBeOnTheScreen();
 });
@@ -64,7 +64,7 @@ it('filters by status', async () => {
 it('filters by course', async () => {
   await openList();
 
-  await pressControl('button', 'Course');
+  await pressButton('Course');
   await pressControl('radio', 'Pharmacology');
 
   expect(listTitles()).toEqual(['Lab C']);
@@ -79,7 +79,7 @@ it('opens with the filter of its route', async () => {
 it('offers to clear filters that match nothing', async () => {
   await openList(buildSampleLabs(), { status: 'completed', courseId: 'course-2' });
 
-  await pressControl('button', 'Clear filters');
+  await pressButton('Clear filters');
 
   expect(listTitles()).toHaveLength(3);
 });
@@ -113,7 +113,7 @@ it('shows a new lab after a pull to refresh', async () => {
   await openList();
   stubLabs([buildLab({ title: 'Lab D' })]);
 
-  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  await pullToRefresh();
 
   expect(await screen.findByText('Lab D')).toBeOnTheScreen();
 });
@@ -128,7 +128,7 @@ it('renders only the first rows of 500 labs', async () => {
 it('opens the pressed lab', async () => {
   await openList();
 
-  await pressControl('button', /Lab C/);
+  await pressButton(/Lab C/);
 
   expect(await screen.findByRole('heading', { name: 'Lab C' })).toBeOnTheScreen();
 });

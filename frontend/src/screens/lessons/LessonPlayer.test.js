@@ -1,17 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { server, setAppState, setOnline } from '../../../testing';
-import { buildSlide, pressButton, renderLessonPlayer, stubLesson } from '../../../testing/lessons';
-
-const mockWakeLockTags = new Set();
-jest.mock('expo-keep-awake', () => ({
-  useKeepAwake(tag) {
-    require('react').useEffect(() => {
-      mockWakeLockTags.add(tag);
-      return () => mockWakeLockTags.delete(tag);
-    }, [tag]);
-  },
-}));
+import {
+  isScreenKeptAwake,
+  pressButton,
+  pressControl,
+  server,
+  setAppState,
+  setOnline,
+} from '../../../testing';
+import { buildSlide, renderLessonPlayer, stubLesson } from '../../../testing/lessons';
 
 async function startLesson() {
   const view = await renderLessonPlayer();
@@ -21,7 +18,7 @@ async function startLesson() {
 }
 
 const emitStatus = (player, status) => act(async () => player.emitStatus(status));
-const toggleCaptions = () => fireEvent.press(screen.getByRole('switch', { name: 'Captions' }));
+const toggleCaptions = () => pressControl('switch', 'Captions');
 
 beforeEach(() => stubLesson());
 
@@ -54,14 +51,14 @@ describe('narration', () => {
 
     await emitStatus(getPlayer(), { currentTime: 14.2, duration: 65 });
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '0:14 of 1:05' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '0:14 of 1:05' });
   });
 
   it('seeks from a screen reader', async () => {
     const { getPlayer } = await startLesson();
     await emitStatus(getPlayer(), { currentTime: 10, duration: 40 });
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 
@@ -79,13 +76,18 @@ describe('narration', () => {
     );
   });
 
-  it('keeps the screen awake only while playing', async () => {
+  it('keeps the screen awake while playing', async () => {
     await startLesson();
-    expect(mockWakeLockTags).toContain('lesson');
+
+    expect(isScreenKeptAwake()).toBe(true);
+  });
+
+  it('lets the screen sleep while paused', async () => {
+    await startLesson();
 
     await pressButton('Pause');
 
-    expect(mockWakeLockTags).not.toContain('lesson');
+    expect(isScreenKeptAwake()).toBe(false);
   });
 
   it.each([
@@ -131,7 +133,7 @@ describe('a silent slide', () => {
 
   it('shows captions although they are turned off', async () => {
     const { getPlayer } = await startLesson();
-    toggleCaptions();
+    await toggleCaptions();
 
     await emitStatus(getPlayer(), { error: 'Source error' });
 
@@ -142,7 +144,7 @@ describe('a silent slide', () => {
 describe('after a restart', () => {
   it('keeps captions turned off', async () => {
     const { services, unmount } = await renderLessonPlayer();
-    await act(async () => toggleCaptions());
+    await toggleCaptions();
     unmount();
 
     await renderLessonPlayer({ services });

@@ -2,11 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { server, setOnline } from '../../../testing';
+import { flushUpdates, pressButton, server, setOnline } from '../../../testing';
 import {
   buildLesson,
   buildSlide,
-  pressButton,
   PROGRESS_ROUTE,
   renderLessonPlayer,
   stubLesson,
@@ -54,6 +53,7 @@ it.each([
   await renderLessonPlayer();
 
   await act(async () => fireGestureHandler(getByGestureTestId('slide-swipe'), [{ translationX }]));
+  await flushUpdates();
 
   expect(screen.getByText(expectedCaptions)).toBeOnTheScreen();
 });

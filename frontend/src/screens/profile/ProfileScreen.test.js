@@ -1,6 +1,6 @@
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { buildProfile, server, setOnline } from '../../../testing';
+import { pressButton, pressControl, server, setOnline } from '../../../testing';
 import { renderApp } from '../../../testing/renderApp';
 
 async function renderProfile() {
@@ -9,19 +9,9 @@ async function renderProfile() {
   return view;
 }
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 function findSignInButton() {
   return screen.findByRole('button', { name: 'Sign in with your institution' });
 }
-
-beforeEach(() => {
-  const profile = buildProfile();
-  server.stub('GET /me', () => ({ ...profile }));
-  server.stub('PATCH /me', ({ body }) => Object.assign(profile, body));
-});
 
 describe('identity', () => {
   it('shows the institution', async () => {
@@ -36,7 +26,7 @@ describe('preferences', () => {
     await renderProfile();
     await setOnline(false);
 
-    await userEvent.press(screen.getByRole('radio', { name: 'Ελληνικά' }));
+    await pressControl('radio', 'Ελληνικά');
 
     expect(screen.getByRole('button', { name: 'Διαγραφή λογαριασμού' })).toBeOnTheScreen();
   });
@@ -47,7 +37,7 @@ describe('preferences', () => {
   ])('saves the %s %s to the account', async (role, name, expectedBody) => {
     await renderProfile();
 
-    await userEvent.press(screen.getByRole(role, { name }));
+    await pressControl(role, name);
 
     await waitFor(() =>
       expect(server.getRequests('PATCH /me')).toMatchObject([{ body: expectedBody }]),
@@ -58,7 +48,7 @@ describe('preferences', () => {
     await renderProfile();
     await pressButton(/Reading speed/);
 
-    await userEvent.press(await screen.findByRole('radio', { name: '1.25×' }));
+    await pressControl('radio', '1.25×');
 
     expect(screen.getByRole('button', { name: /Reading speed/ })).toHaveTextContent(/1\.25×/);
   });
@@ -135,9 +125,8 @@ describe('sign-out', () => {
 
   it('signs out when the student confirms', async () => {
     await signOutWithPendingWrite();
-    const dialog = await screen.findByLabelText('Sign out now?');
 
-    await userEvent.press(within(dialog).getByRole('button', { name: 'Sign out' }));
+    await pressButton('Sign out');
 
     expect(await findSignInButton()).toBeOnTheScreen();
   });

@@ -1,7 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { server, setOnline } from '../../../testing';
-import { buildLab, getJanuaryTime, NOW, stubLabs } from '../../../testing/labs';
+import {
+  advanceTime,
+  flushUpdates,
+  getJanuaryTime,
+  pressButton,
+  server,
+  setOnline,
+} from '../../../testing';
+import { buildLab, stubLabs } from '../../../testing/labs';
 import { renderApp } from '../../../testing/renderApp';
 import { DEBOUNCE_DELAY_MS } from './SearchScreen';
 
@@ -22,10 +29,6 @@ function buildResults(overrides) {
   return { courses: [], labs: [], conversations: [], isTruncated: false, ...overrides };
 }
 
-function advanceTime(durationMs = 1000) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
 function typeText(text) {
   fireEvent.changeText(screen.getByRole('searchbox'), text);
 }
@@ -33,20 +36,13 @@ function typeText(text) {
 async function submitSearch(text) {
   typeText(text);
   await advanceTime(DEBOUNCE_DELAY_MS);
-  await advanceTime();
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
+  await flushUpdates();
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: NOW });
   server.stub(ROUTE, buildResults({ courses: [RESULT] }));
   await renderApp({ route: 'Search' });
 });
-afterEach(() => jest.useRealTimers());
 
 it.each(['ν', ' ν ', '🫀'])('sends no request for the single character in "%s"', async (text) => {
   await submitSearch(text);
@@ -93,7 +89,6 @@ it.each([
   await submitSearch('νοσ');
 
   await pressButton(/Νοσηλευτική/);
-  await advanceTime();
 
   expect(server.getRequests(expectedRoute)).not.toHaveLength(0);
 });
@@ -105,7 +100,7 @@ it('ignores a slow response to an earlier search', async () => {
   await submitSearch('νοσ');
 
   await respondToEarlierSearch(buildResults());
-  await advanceTime();
+  await flushUpdates();
 
   expect(screen.getByText('Νοσηλευτική')).toBeOnTheScreen();
 });
@@ -138,6 +133,7 @@ it('says so when nothing matches', async () => {
 it('repeats a failed search on Retry', async () => {
   server.stubError(ROUTE, 503);
   await submitSearch('νοσ');
+  await screen.findByRole('button', { name: 'Retry' });
   server.stub(ROUTE, buildResults({ courses: [RESULT] }));
 
   await pressButton('Retry');

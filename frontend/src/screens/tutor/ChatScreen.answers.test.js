@@ -22,20 +22,30 @@ function renderAnswer(answer) {
   return renderChat();
 }
 
+function scrollThread(offset) {
+  fireEvent.scroll(screen.getByTestId('turn-list'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: offset },
+      contentSize: { width: 390, height: 2000 },
+      layoutMeasurement: { width: 390, height: 600 },
+    },
+  });
+}
+
 describe('an answer', () => {
   it('shows a chip for each citation instead of the no-sources label', async () => {
     await renderAnswer({ citations: [buildCitation({ page: 11 }), buildCitation()] });
 
     expect(screen.getByLabelText('Source 1: Vital Signs, page 11')).toBeVisible();
     expect(screen.getByLabelText('Source 2: Vital Signs, page 12')).toBeVisible();
-    expect(screen.queryByText(NO_SOURCES_LABEL)).toBeNull();
+    expect(screen.queryByText(NO_SOURCES_LABEL)).not.toBeOnTheScreen();
   });
 
   it('shows the slide that it is based on instead of the no-sources label', async () => {
     await renderAnswer({ context: { type: 'slide', id: 'slide-3' } });
 
     expect(screen.getByRole('button', { name: 'Based on this slide' })).toBeVisible();
-    expect(screen.queryByText(NO_SOURCES_LABEL)).toBeNull();
+    expect(screen.queryByText(NO_SOURCES_LABEL)).not.toBeOnTheScreen();
   });
 
   it.each([
@@ -115,28 +125,27 @@ describe('the thread', () => {
   });
 
   it.each([
-    { offset: 0, anchorIndex: 0, jumpButtonCount: 0 },
-    { offset: 400, anchorIndex: 1, jumpButtonCount: 1 },
-  ])(
-    'at offset $offset anchors turn $anchorIndex and has $jumpButtonCount jump buttons',
-    async ({ offset, anchorIndex, jumpButtonCount }) => {
-      await renderAnswer();
-      const list = screen.getByTestId('turn-list');
+    [0, 0],
+    [400, 1],
+  ])('at offset %i anchors turn %i', async (offset, expectedIndex) => {
+    await renderAnswer();
 
-      fireEvent.scroll(list, {
-        nativeEvent: {
-          contentOffset: { x: 0, y: offset },
-          contentSize: { width: 390, height: 2000 },
-          layoutMeasurement: { width: 390, height: 600 },
-        },
-      });
+    scrollThread(offset);
 
-      expect(list.props.maintainVisibleContentPosition.minIndexForVisible).toBe(anchorIndex);
-      expect(screen.queryAllByLabelText('Jump to the latest message')).toHaveLength(
-        jumpButtonCount,
-      );
-    },
-  );
+    const { maintainVisibleContentPosition } = screen.getByTestId('turn-list').props;
+    expect(maintainVisibleContentPosition.minIndexForVisible).toBe(expectedIndex);
+  });
+
+  it.each([
+    [0, 0],
+    [400, 1],
+  ])('at offset %i has %i jump buttons', async (offset, expectedCount) => {
+    await renderAnswer();
+
+    scrollThread(offset);
+
+    expect(screen.queryAllByLabelText('Jump to the latest message').length).toBe(expectedCount);
+  });
 
   it('explains why it can be empty', async () => {
     stubConversation([]);

@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { server } from '../../../testing';
+import { advanceTime, server } from '../../../testing';
 import {
   ANSWER_TEXT,
   ASK_ROUTE,
@@ -15,19 +15,13 @@ import { POLL_INTERVAL_MS } from '../../hooks/chat';
 
 const PENDING_ANSWER = { status: 'sending', text: '' };
 
-function advanceToNextPoll() {
-  return act(async () => jest.advanceTimersByTime(POLL_INTERVAL_MS));
-}
-
-beforeEach(() => jest.useFakeTimers());
-
 describe('polling', () => {
   it('completes a pending answer that the thread loaded', async () => {
     stubConversation(buildMessages({ id: 'question-1' }, PENDING_ANSWER));
     await renderChat();
     stubConversation(buildMessages({ id: 'question-1' }));
 
-    await advanceToNextPoll();
+    await advanceTime(POLL_INTERVAL_MS);
 
     expect(await screen.findByText(ANSWER_TEXT)).toBeVisible();
   });
@@ -43,7 +37,7 @@ describe('polling', () => {
     await respond(pendingMessages[0]);
     stubConversation(buildMessages(question));
 
-    await advanceToNextPoll();
+    await advanceTime(POLL_INTERVAL_MS);
 
     expect(await screen.findByText(ANSWER_TEXT)).toBeVisible();
   });
@@ -52,7 +46,7 @@ describe('polling', () => {
     stubConversation(buildMessages({ id: 'question-1' }));
     await renderChat();
 
-    await advanceToNextPoll();
+    await advanceTime(POLL_INTERVAL_MS);
 
     expect(server.getRequests(MESSAGES_ROUTE)).toHaveLength(1);
   });

@@ -83,7 +83,7 @@ describe('an interrupted question', () => {
 
     await setAppState('active');
 
-    expect(await screen.findAllByText(ANSWER_TEXT)).toHaveLength(1);
+    expect(await screen.findByText(ANSWER_TEXT)).toBeOnTheScreen();
     expect(await waitForRequestBodies(ASK_ROUTE, 2)).toEqual([body, body]);
   });
 
@@ -95,7 +95,7 @@ describe('an interrupted question', () => {
 
     await renderChat({ services });
 
-    expect(await screen.findAllByText(ANSWER_TEXT)).toHaveLength(1);
+    expect(await screen.findByText(ANSWER_TEXT)).toBeOnTheScreen();
     expect(await waitForRequestBodies(ASK_ROUTE, 2)).toEqual([body, body]);
   });
 
@@ -148,7 +148,7 @@ describe('a failed question', () => {
     fireEvent.press(await screen.findByLabelText('Edit the question'));
 
     expect(screen.getByLabelText('Your question')).toHaveProp('value', `${QUESTION_TEXT}\nA draft`);
-    expect(screen.queryByText('Not sent')).toBeNull();
+    expect(screen.queryByText('Not sent')).not.toBeOnTheScreen();
   });
 
   it.each([

@@ -49,7 +49,7 @@ describe('a pending answer', () => {
 
     await emitProgress('another-question', 'A small bladder');
 
-    expect(screen.queryByText(/A small bladder/)).toBeNull();
+    expect(screen.queryByText(/A small bladder/)).not.toBeOnTheScreen();
   });
 });
 

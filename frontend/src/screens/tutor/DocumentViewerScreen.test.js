@@ -55,7 +55,7 @@ describe('DocumentViewerScreen', () => {
     await renderViewer({ params: { documentId: 'document-1' } });
 
     expect(await screen.findByLabelText('Page 1 of 24')).toBeVisible();
-    expect(screen.queryByText(/Cited on page/)).toBeNull();
+    expect(screen.queryByText(/Cited on page/)).not.toBeOnTheScreen();
   });
 
   it('updates the indicator, and not the page prop, while scrolling', async () => {

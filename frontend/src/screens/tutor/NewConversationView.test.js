@@ -24,7 +24,7 @@ async function renderNewConversation(params) {
 
 /** Waits for `count` answers, and returns the request bodies of their questions. */
 async function waitForQuestionBodies(count = 1) {
-  await waitFor(() => expect(screen.getAllByText(ANSWER_TEXT)).toHaveLength(count));
+  await waitFor(() => expect(screen.getAllByText(ANSWER_TEXT).length).toBe(count));
   const [{ id }] = await waitForRequestBodies(START_ROUTE);
   return waitForRequestBodies(`POST /conversations/${id}/messages`, count);
 }

@@ -1,4 +1,5 @@
-import { buildLab, getJanuaryTime, NOW } from '../../../testing/labs';
+import { getJanuaryTime, NOW } from '../../../testing';
+import { buildLab } from '../../../testing/labs';
 import { MAX_PREFETCHED_LAB_COUNT, selectLabsToPrefetch } from './briefingPrefetch';
 
 it('orders labs from today on, then undated ones, then the most recently overdue', () => {

@@ -1,4 +1,5 @@
-import { buildLab, getJanuaryTime, NOW } from '../../../testing/labs';
+import { getJanuaryTime, NOW } from '../../../testing';
+import { buildLab } from '../../../testing/labs';
 import { filterLabs, getLabGroup, groupLabs } from './labGroups';
 
 it.each([

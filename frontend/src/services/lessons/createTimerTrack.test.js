@@ -7,9 +7,6 @@ function startTrack() {
   return { track, ...listeners };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('ends once', () => {
   const { onEnd } = startTrack();
 

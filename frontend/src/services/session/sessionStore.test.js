@@ -32,8 +32,6 @@ async function startWithStoredData() {
   return session;
 }
 
-beforeEach(() => openAuthSessionAsync.mockClear());
-
 describe('signing in', () => {
   it('stays signed in after a restart', async () => {
     const session = await signInStudent(await startSignedOut(), STUDENT_ID);

@@ -3,10 +3,7 @@ import { Platform } from 'react-native';
 
 import { findLanguageTag, listVoices, VOICE_LIST_TIMEOUT_MS } from './voices';
 
-afterEach(() => jest.useRealTimers());
-
 it('rejects when the engine never lists its voices', async () => {
-  jest.useFakeTimers();
   const voices = listVoices({ getAvailableVoicesAsync: () => new Promise(() => {}) });
 
   jest.advanceTimersByTime(VOICE_LIST_TIMEOUT_MS);

@@ -10,9 +10,6 @@ async function getRestoredKeys(session) {
   return queryClient.getQueriesData({}).flatMap(([queryKey]) => queryKey);
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it.each([
   [31, ['courses']],
   [89, ['courses']],

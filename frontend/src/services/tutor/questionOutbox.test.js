@@ -12,9 +12,6 @@ function createOutbox(deliverQuestion, setItem = async () => {}) {
   return { outbox: createQuestionOutbox({ storage, signal, deliverQuestion }), sessionController };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('createQuestionOutbox', () => {
   it('sends nothing until the question is stored', async () => {
     const deliverQuestion = jest.fn();
