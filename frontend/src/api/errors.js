@@ -13,6 +13,8 @@ export class ApiError extends Error {
 }
 
 /** Whether the server refused the request in a way that repeating it cannot change. */
-export function isPermanentError({ status }) {
+export function isPermanentError({ status, code }) {
+  // Some reverse proxies answer 404, without a code, while the backend is down.
+  if (status === 404 && code === 'unknown') return false;
   return status >= 400 && status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status);
 }

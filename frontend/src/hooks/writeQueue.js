@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import i18n from '../config/i18n';
 import { useStudentSession } from '../context/SessionProvider';
 import { useSnackbar } from '../context/SnackbarProvider';
 import { applyWrites, getWriteDefinition } from '../services/writeDefinitions';
@@ -10,11 +10,7 @@ export { defineWrite } from '../services/writeDefinitions';
 
 export function usePendingWrites() {
   const { writeQueue } = useStudentSession();
-  return useSyncExternalStore(writeQueue.subscribeToChanges, writeQueue.getPendingWrites);
-}
-
-export function usePendingWriteCount() {
-  return usePendingWrites().length;
+  return useSyncExternalStore(writeQueue.subscribe, writeQueue.getPendingWrites);
 }
 
 /** Returns a stable function that queues its `payload` as a write of a `defineWrite` type. */
@@ -38,15 +34,8 @@ export function useOptimisticQuery({ select = (data) => data, ...options }) {
 export function useRefusedWriteMessages() {
   const { writeQueue } = useStudentSession();
   const { showMessage } = useSnackbar();
-  const { t } = useTranslation();
-  useEffect(
-    () =>
-      writeQueue.subscribeToRefusals((write) => {
-        const { refusalMessageKey } = getWriteDefinition(write);
-        if (refusalMessageKey) {
-          showMessage(t(refusalMessageKey));
-        }
-      }),
-    [writeQueue, showMessage, t],
-  );
+  const refusal = useSyncExternalStore(writeQueue.subscribe, writeQueue.getLastRefusal);
+  useEffect(() => {
+    if (refusal) showMessage(i18n.t(refusal.messageKey));
+  }, [refusal, showMessage]);
 }

@@ -3,12 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { flushUpdates, renderHookWithProviders, server, setOnline } from '../../testing';
 import httpClient from '../api/httpClient';
 import { courseKeys, useCourses } from './courses';
-import {
-  defineWrite,
-  useOptimisticQuery,
-  usePendingWriteCount,
-  useQueuedWrite,
-} from './writeQueue';
+import { defineWrite, useOptimisticQuery, usePendingWrites, useQueuedWrite } from './writeQueue';
 
 const noteWrite = defineWrite({
   type: 'note.save',
@@ -29,7 +24,11 @@ async function renderNote(options) {
     if (data && data.text !== renderedTexts.at(-1)) {
       renderedTexts.push(data.text);
     }
-    return { refetch, saveNote: useQueuedWrite(noteWrite), pendingCount: usePendingWriteCount() };
+    return {
+      refetch,
+      saveNote: useQueuedWrite(noteWrite),
+      pendingCount: usePendingWrites().length,
+    };
   }
   const view = await renderHookWithProviders(useNote, options);
   await waitFor(() => expect(renderedTexts).toHaveLength(1));

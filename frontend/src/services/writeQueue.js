@@ -14,10 +14,11 @@ import { getWriteDefinition } from './writeDefinitions';
  */
 export async function openWriteQueue({ namespace, queryClient, signal }) {
   const changes = createEmitter();
-  const refusals = createEmitter();
   let writes = [...(await namespace.readEntries()).values()]
     .filter((write) => getWriteDefinition(write) !== undefined)
     .sort((a, b) => a.sequenceNumber - b.sequenceNumber);
+  // State, not an event: a refusal at start-up can arrive before anything has subscribed.
+  let lastRefusal = null;
   let isFlushing = false;
   let retryCount = 0;
   let retryTimer;
@@ -45,7 +46,9 @@ export async function openWriteQueue({ namespace, queryClient, signal }) {
       if (signal.aborted || !isPermanentError(error)) {
         throw error;
       }
-      refusals.emit(write);
+      if (definition.refusalMessageKey) {
+        lastRefusal = { messageKey: definition.refusalMessageKey };
+      }
     }
     await removeWrite(write);
     const updatedKeys = updates.map(({ queryKey }) => queryKey);
@@ -92,7 +95,7 @@ export async function openWriteQueue({ namespace, queryClient, signal }) {
   return {
     enqueueWrite,
     getPendingWrites: () => writes,
-    subscribeToChanges: changes.subscribe,
-    subscribeToRefusals: refusals.subscribe,
+    getLastRefusal: () => lastRefusal,
+    subscribe: changes.subscribe,
   };
 }

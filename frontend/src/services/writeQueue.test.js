@@ -74,8 +74,15 @@ it('does not send an accepted write again after a restart', async () => {
   expect(getSentTexts()).toEqual(['first']);
 });
 
-it.each([401, 408, 429, 500, 503])('retries a %i before sending later writes', async (status) => {
-  server.stubError(ROUTE, status);
+it.each([
+  [401, { code: 'unauthorized' }],
+  [404, "A reverse proxy's error page"],
+  [408, {}],
+  [429, { code: 'rate_limited' }],
+  [500, { code: 'internal_error' }],
+  [503, { code: 'service_unavailable' }],
+])('retries %i %j before sending later writes', async (status, errorBody) => {
+  server.stubError(ROUTE, status, errorBody);
   await enqueueOffline('first', 'second');
   await reconnectDevice();
   const acceptedTexts = [];
@@ -101,7 +108,7 @@ it.each([400, 403, 404, 409, 422])(
   'drops a write refused with %i and continues',
   async (status) => {
     server.stub(ROUTE, ({ body }) =>
-      body.text === 'first' ? Promise.reject(createHttpError(status)) : {},
+      body.text === 'first' ? Promise.reject(createHttpError(status, { code: 'refused' })) : {},
     );
     const { writeQueue } = await enqueueOffline('first', 'second');
 
@@ -111,6 +118,15 @@ it.each([400, 403, 404, 409, 422])(
     expect(writeQueue.getPendingWrites()).toEqual([]);
   },
 );
+
+it('keeps a refusal for a screen that mounts afterwards', async () => {
+  server.stubError(ROUTE, 404, { code: 'not_found' });
+  const { writeQueue } = await enqueueOffline('first');
+
+  await reconnectDevice();
+
+  expect(writeQueue.getLastRefusal()).toEqual({ messageKey: 'errors.writeRefused' });
+});
 
 it.each([
   [STUDENT_ID, ['first']],

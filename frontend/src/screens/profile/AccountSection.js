@@ -7,17 +7,16 @@ import DeleteAccountDialog from '../../components/profile/DeleteAccountDialog';
 import ConfirmDialog from '../../components/ui/ConfirmDialog';
 import { useSession } from '../../context/SessionProvider';
 import { useSnackbar } from '../../context/SnackbarProvider';
-import { useUnsentDraftCount } from '../../hooks/attempts';
 import { useDeleteAccount } from '../../hooks/profile';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { usePendingWriteCount } from '../../hooks/writeQueue';
+import { useUnsentChangeCount } from '../../hooks/useUnsentChangeCount';
 
 export default function AccountSection({ style }) {
   const { t } = useTranslation();
   const { signOut } = useSession();
   const { showMessage } = useSnackbar();
   const isOnline = useIsOnline();
-  const pendingWriteCount = usePendingWriteCount() + useUnsentDraftCount();
+  const unsentChangeCount = useUnsentChangeCount();
   const deletion = useDeleteAccount({
     onSuccess: () => showMessage(t('profile.deleteAccount.done')),
   });
@@ -25,7 +24,7 @@ export default function AccountSection({ style }) {
   const [isDeleteDialogVisible, setIsDeleteDialogVisible] = useState(false);
 
   function handleSignOutPress() {
-    if (pendingWriteCount > 0) setIsSignOutDialogVisible(true);
+    if (unsentChangeCount > 0) setIsSignOutDialogVisible(true);
     else signOut();
   }
 
@@ -53,11 +52,11 @@ export default function AccountSection({ style }) {
         />
       </RowGroup>
       <ConfirmDialog
-        destructive={pendingWriteCount > 0}
+        destructive={unsentChangeCount > 0}
         visible={isSignOutDialogVisible}
         icon="cloud-upload-outline"
         title={t('profile.signOut.title')}
-        message={t('profile.signOut.message', { count: pendingWriteCount })}
+        message={t('profile.signOut.message', { count: unsentChangeCount })}
         confirmLabel={t('profile.signOut.action')}
         onConfirm={signOut}
         onDismiss={() => setIsSignOutDialogVisible(false)}

@@ -1,8 +1,11 @@
 import { jwtDecode } from 'jwt-decode';
 
 import { exchangeRefreshToken } from '../../api/auth';
-import { ApiError, isPermanentError } from '../../api/errors';
+import { ApiError } from '../../api/errors';
 import { writeTokens } from './tokenStorage';
+
+// A 4xx without one of these codes may come from a reverse proxy, and must not end the session.
+const REFUSAL_CODES = ['unauthorized', 'institution_unknown'];
 
 function getExpiryTime(accessToken) {
   return jwtDecode(accessToken).exp * 1000;
@@ -31,7 +34,7 @@ export function createTokenManager({ initialTokens, secureStore, signal, onRejec
 
   async function refreshTokens() {
     const newTokens = await exchangeRefreshToken(tokens.refreshToken).catch((error) => {
-      if (error.status === 401 || isPermanentError(error)) {
+      if (REFUSAL_CODES.includes(error.code)) {
         rejectSession(error);
       }
       throw error;

@@ -86,6 +86,8 @@ it('retries a 401 only once', async () => {
 
 it.each([
   ['a network error', () => server.stubNetworkError(REFRESH_ROUTE)],
+  ["a proxy's 403", () => server.stubError(REFRESH_ROUTE, 403, 'Forbidden')],
+  ["a proxy's 404", () => server.stubError(REFRESH_ROUTE, 404, '404 page not found')],
   ['429', () => server.stubError(REFRESH_ROUTE, 429)],
   ['500', () => server.stubError(REFRESH_ROUTE, 500)],
   ['503', () => server.stubError(REFRESH_ROUTE, 503)],

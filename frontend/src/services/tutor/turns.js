@@ -10,9 +10,14 @@
 export const STOPPED_FAILURE = { code: 'stopped' };
 const MODEL_FAILURE = { code: 'model_unavailable' };
 
+/** Whether the server is known to have `outboxQuestion`: only its answer failed. */
+export function isStoredOnServer(outboxQuestion) {
+  return outboxQuestion.failure?.code === MODEL_FAILURE.code;
+}
+
 function buildOutboxTurn(question) {
   const { failure } = question;
-  const isStored = failure?.code === MODEL_FAILURE.code;
+  const isStored = isStoredOnServer(question);
   return { question, status: failure ? 'failed' : 'sending', failure, isStored };
 }
 
