@@ -22,10 +22,11 @@ function useAttemptStoreValue(selectValue) {
   return useSyncExternalStore(attemptStore.subscribeToChanges, () => selectValue(attemptStore));
 }
 
-/** Removes the results of `attempts`, and the tutor's answers about their questions. */
+/** Removes the cached copies of `attempts`, and the tutor's answers about their questions. */
 function removeCachedAnswerKeys(queryClient, attempts) {
   for (const { id } of attempts) {
     queryClient.removeQueries({ queryKey: attemptKeys.result(id) });
+    queryClient.removeQueries({ queryKey: attemptKeys.questions(id) });
     queryClient.removeQueries({
       queryKey: conversationKeys.all,
       predicate: ({ queryKey, state }) =>
@@ -94,6 +95,11 @@ export function useAttemptResult(attemptId) {
     queryKey: attemptKeys.result(attemptId),
     queryFn: () => fetchAttempt(attemptId),
   });
+}
+
+/** The id of the last attempt that is still in progress on this phone, or undefined. */
+export function useLatestAttemptId() {
+  return useAttemptStoreValue((store) => store.findLatestAttemptId());
 }
 
 export function useLateAnswerCount(attemptId) {

@@ -63,6 +63,10 @@ export function openAttemptStore({ storage, signal }) {
     syncsByAttemptId.forEach((sync) => sync.refreshAttempt());
   }
 
+  function findLatestAttemptId() {
+    return [...syncsByAttemptId.keys()].findLast((id) => syncsByAttemptId.get(id).getState());
+  }
+
   function countUnsentDrafts() {
     return [...syncsByAttemptId.values()]
       .map((sync) => sync.getState()?.draft)
@@ -85,6 +89,7 @@ export function openAttemptStore({ storage, signal }) {
   return {
     clock,
     receiveAttempt,
+    findLatestAttemptId,
     countUnsentDrafts,
     getSync: (attemptId) => syncsByAttemptId.get(attemptId),
     getLateAnswerCount: (attemptId) => storage.getItem(LATE_COUNT_KEY_PREFIX + attemptId) ?? 0,

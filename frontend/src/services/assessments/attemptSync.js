@@ -62,7 +62,10 @@ export function createAttemptSync({ attemptId, draft, clock, signal, onChange, o
 
   async function sendDraft() {
     const answerSet = buildAnswerSet(state.draft);
-    const isSubmission = isSubmitDue();
+    // Unsaved changes are saved first while there is time: the server would submit without them
+    // if another device had reached a higher revision.
+    const isSubmission =
+      state.isTimeUp || (state.draft.isSubmitRequested && !hasUnsavedChanges(state.draft));
     const isAutomatic = !state.draft.isSubmitRequested;
     isRefreshRequested = false;
     const response = isSubmission
