@@ -1,13 +1,13 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { createContext, useContext, useEffect, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
+import WakeLock from '../components/ui/WakeLock';
 import i18n from '../config/i18n';
 import { createAudioController } from '../services/speech/createAudioController';
-import { loadReadingSpeed } from '../services/speech/readingSpeed';
+import { readReadingSpeed } from '../services/speech/readingSpeed';
 import { useServices } from './ServicesProvider';
-import { useSession } from './SessionProvider';
+import { useStudentSession } from './SessionProvider';
 import { useSnackbar } from './SnackbarProvider';
 
 const AudioControllerContext = createContext(null);
@@ -23,11 +23,6 @@ export function useSpeechState(selectValue) {
   return useSyncExternalStore(speechPlayer.subscribe, () => selectValue(speechPlayer.getState()));
 }
 
-function WakeLock() {
-  useKeepAwake('read-aloud', { suppressDeactivateWarnings: true });
-  return null;
-}
-
 /** Auto-lock would send the app to the background, which pauses speech. */
 function SpeechWakeLock() {
   const isSpeaking = useSpeechState((state) => state.status === 'speaking');
@@ -37,25 +32,20 @@ function SpeechWakeLock() {
 /** Owns audio playback. Screens use it through the hooks in readAloud.js and usePlaybackClaim.js. */
 export default function AudioProvider({ children }) {
   const { speechEngine, audio } = useServices();
-  const { studentId } = useSession();
+  const studentSession = useStudentSession();
   const { showMessage } = useSnackbar();
   const { language } = useTranslation().i18n;
   const [controller] = useState(() =>
     createAudioController({
       speechEngine,
       audio,
+      initialSpeed: readReadingSpeed(studentSession?.storage),
       onNotice: (code) => showMessage(i18n.t(`speech.${code}`)),
     }),
   );
 
-  useEffect(() => {
-    loadReadingSpeed().then((speed) => {
-      if (speed !== null) controller.speechPlayer.setSpeed(speed);
-    });
-  }, [controller]);
-
   // Playback ends with the session and the language that it started in.
-  useEffect(() => () => controller.stopAll(), [controller, studentId, language]);
+  useEffect(() => () => controller.stopAll(), [controller, studentSession, language]);
 
   useEffect(() => {
     // 'inactive' does not pause: iOS also reports it while the student opens Control Centre.

@@ -54,6 +54,18 @@ describe('the speech engine', () => {
     expect(speechEngine.speak).toHaveBeenCalledWith('One.', expect.objectContaining({ rate: 1.5 }));
   });
 
+  it('does not receive the speed of a student who signed out', async () => {
+    const firstRun = await renderAudioHooks();
+    await firstRun.callAction('setSpeed', 1.5);
+    await firstRun.callAction('signOut');
+    firstRun.unmount();
+    const { callAction, speechEngine } = await renderAudioHooks();
+
+    await callAction('toggleReading');
+
+    expect(speechEngine.speak).toHaveBeenCalledWith('One.', expect.objectContaining({ rate: 1 }));
+  });
+
   it('speaks in an audio session that ignores the silent switch', async () => {
     const { callAction, audio } = await renderAudioHooks();
 

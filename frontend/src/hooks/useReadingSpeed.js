@@ -1,19 +1,16 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAudioController, useSpeechState } from '../context/AudioProvider';
-import { useSnackbar } from '../context/SnackbarProvider';
-import { READING_SPEEDS, saveReadingSpeed } from '../services/speech/readingSpeed';
+import { READING_SPEEDS, writeReadingSpeed } from '../services/speech/readingSpeed';
+import { useStudentStorage } from './useStudentStorage';
 
-/** The read-aloud speed, stored on the phone. `setSpeed` takes one of `speeds`. */
+/** The student's read-aloud speed, stored on the phone. `setSpeed` takes one of `speeds`. */
 export function useReadingSpeed() {
-  const { t } = useTranslation();
-  const { showMessage } = useSnackbar();
+  const storage = useStudentStorage();
   const { speechPlayer } = useAudioController();
   const speed = useSpeechState((state) => state.speed);
 
   function setSpeed(newSpeed) {
     speechPlayer.setSpeed(newSpeed);
-    saveReadingSpeed(newSpeed).catch(() => showMessage(t('speech.speedNotSaved')));
+    writeReadingSpeed(storage, newSpeed);
   }
 
   return { speed, speeds: READING_SPEEDS, setSpeed };

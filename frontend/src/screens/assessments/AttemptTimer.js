@@ -1,12 +1,13 @@
-import { useKeepAwake } from 'expo-keep-awake';
-
 import CountdownChip from '../../components/assessments/CountdownChip';
+import WakeLock from '../../components/ui/WakeLock';
 import { useRemainingSeconds } from '../../hooks/useRemainingSeconds';
 
 /** Holds the ticking state, so that a tick re-renders nothing else, and keeps the screen awake. */
 export default function AttemptTimer({ deadlineAt }) {
-  // Android rejects the deactivation once the activity has been destroyed.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-
-  return <CountdownChip remainingSeconds={useRemainingSeconds(deadlineAt)} />;
+  return (
+    <>
+      <WakeLock />
+      <CountdownChip remainingSeconds={useRemainingSeconds(deadlineAt)} />
+    </>
+  );
 }

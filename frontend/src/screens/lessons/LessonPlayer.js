@@ -1,15 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
 
 import FullScreenLayout from '../../components/lessons/FullScreenLayout';
 import StandardLayout from '../../components/lessons/StandardLayout';
+import WakeLock from '../../components/ui/WakeLock';
 import { useLessonPlayer } from '../../hooks/useLessonPlayer';
-
-function PlaybackWakeLock() {
-  useKeepAwake('lesson', { suppressDeactivateWarnings: true });
-  return null;
-}
 
 export default function LessonPlayer({ lesson, initialSlideId, onComplete }) {
   const navigation = useNavigation();
@@ -33,7 +28,7 @@ export default function LessonPlayer({ lesson, initialSlideId, onComplete }) {
 
   return (
     <>
-      {player.isPlaying && <PlaybackWakeLock />}
+      {player.isPlaying && <WakeLock />}
       {isFullScreen ? (
         <FullScreenLayout player={player} onExit={() => setIsFullScreen(false)} />
       ) : (

@@ -12,9 +12,10 @@ const AUDIO_MODE = { playsInSilentMode: true, interruptionMode: 'doNotMix' };
  * @param {object} options
  * @param {typeof import('expo-speech')} options.speechEngine
  * @param {{setAudioModeAsync: Function}} options.audio
+ * @param {number} options.initialSpeed
  * @param {(code: 'engineError' | 'silentModeHint') => void} options.onNotice
  */
-export function createAudioController({ speechEngine, audio, onNotice }) {
+export function createAudioController({ speechEngine, audio, initialSpeed, onNotice }) {
   let interruptClaimant = null;
 
   async function configureAudioSession() {
@@ -33,6 +34,7 @@ export function createAudioController({ speechEngine, audio, onNotice }) {
 
   const speechPlayer = createSpeechPlayer({
     speechEngine,
+    initialSpeed,
     acquireAudio() {
       revokeClaim();
       return configureAudioSession();

@@ -27,12 +27,13 @@ const IDLE_STATE = {
  *
  * @param {object} options
  * @param {typeof import('expo-speech')} options.speechEngine
+ * @param {number} options.initialSpeed
  * @param {() => Promise<void>} options.acquireAudio Awaited before speech starts or resumes.
  * @param {() => void} options.onError
  */
-export function createSpeechPlayer({ speechEngine, acquireAudio, onError }) {
+export function createSpeechPlayer({ speechEngine, initialSpeed, acquireAudio, onError }) {
   const stateChanges = createEmitter();
-  let state = { ...IDLE_STATE, speed: 1 };
+  let state = { ...IDLE_STATE, speed: initialSpeed };
   // Incremented when speech is interrupted. A run with an older id must not change the state.
   let currentRunId = 0;
 

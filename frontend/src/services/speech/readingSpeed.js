@@ -1,14 +1,12 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 export const READING_SPEEDS = [0.75, 1, 1.25, 1.5];
+const DEFAULT_SPEED = 1;
 const STORAGE_KEY = 'readingSpeed';
 
-/** Resolves to null if no valid speed is stored, or the storage cannot be read. */
-export async function loadReadingSpeed() {
-  const speed = Number(await AsyncStorage.getItem(STORAGE_KEY).catch(() => null));
-  return READING_SPEEDS.includes(speed) ? speed : null;
+/** `storage` is the student's, or undefined while nobody is signed in. */
+export function readReadingSpeed(storage) {
+  return storage?.getItem(STORAGE_KEY) ?? DEFAULT_SPEED;
 }
 
-export function saveReadingSpeed(speed) {
-  return AsyncStorage.setItem(STORAGE_KEY, String(speed));
+export function writeReadingSpeed(storage, speed) {
+  storage.setItem(STORAGE_KEY, speed);
 }
