@@ -44,7 +44,7 @@ export function createFormatters(language) {
 
   /** "14 Jan", with the year when it differs from that of `now`. */
   function formatDayMonth(date, now = new Date()) {
-    const yearPattern = isSameYear(parseDate(date), now) ? '' : ' yyyy';
+    const yearPattern = isSameYear(parseDate(date), now) ? '' : '\u00A0yyyy';
     return formatPattern(date, DAY_MONTH_PATTERN + yearPattern);
   }
 
@@ -77,10 +77,10 @@ export function createFormatters(language) {
     return isRelativeDay ? dueDate.toLowerCase() : dueDate;
   }
 
-  /** "09:38" today, "Tue" within the last six days, or "4 Jan". */
+  /** "09:38" today and yesterday, "Tue" within the last six days, or "4 Jan". */
   function formatListTime(date, now = new Date()) {
     const ageInDays = differenceInCalendarDays(now, parseDate(date));
-    if (ageInDays <= 0) return formatTime(date);
+    if (ageInDays <= 1) return formatTime(date);
     if (ageInDays < DAYS_PER_WEEK) return formatPattern(date, 'EEE');
     return formatDayMonth(date, now);
   }
