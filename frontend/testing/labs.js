@@ -17,7 +17,7 @@ export function buildLab(overrides) {
 }
 
 /** Item n has the heading "Step n", the body "Text n." and the image "n.png". */
-export function buildBriefing({ briefingItemCount, briefingVersion }) {
+function buildBriefing({ briefingItemCount, briefingVersion }) {
   const items = Array.from({ length: briefingItemCount }, (_, index) => ({
     id: `item-${index + 1}`,
     heading: `Step ${index + 1}`,

@@ -9,6 +9,7 @@ import { conversationKeys, useConversation, useMessages } from './conversations'
 import { useDraftStore } from './drafts';
 import { useProfile } from './profile';
 import { useOutboxQuestions, useQuestionOutbox } from './questionOutbox';
+import { searchKeys } from './search';
 import { defineWrite, useQueuedWrite } from './writeQueue';
 
 export const POLL_INTERVAL_MS = 1500;
@@ -25,7 +26,7 @@ const deletionWrite = defineWrite({
         updatePages(data, (items) => items.filter(({ id }) => id !== payload.conversationId)),
     },
   ],
-  getInvalidatedKeys: () => [['search']],
+  getInvalidatedKeys: () => [searchKeys.all],
 });
 
 function usePolling(refetch, isEnabled) {

@@ -16,7 +16,7 @@ export function useCourseDocuments(courseId) {
   });
 }
 
-export function useDocument(documentId) {
+function useDocument(documentId) {
   return useQuery({
     queryKey: documentKeys.detail(documentId),
     queryFn: () => fetchDocument(documentId),

@@ -4,9 +4,9 @@ import { useStudentStorage } from './useStudentStorage';
 
 const STORAGE_KEY_PREFIX = 'tutor.draft.';
 
-/** Each way into a new conversation has its own draft, so that none overwrites another's. */
-export function getNewDraftKey({ context, initialQuestion }) {
-  return `new.${context?.id ?? initialQuestion ?? ''}`;
+/** A new conversation has one draft per `context`, so that none overwrites another's. */
+export function getNewDraftKey(context) {
+  return `new.${context?.id ?? ''}`;
 }
 
 function createDraftStore(storage) {
@@ -36,9 +36,9 @@ export function useDraftStore() {
 }
 
 /** Like useState, with every change stored. `draftKey` must not change while mounted. */
-export function useDraft(draftKey, initialText = '') {
+export function useDraft(draftKey) {
   const { readDraft, writeDraft } = useDraftStore();
-  const [draft, setDraft] = useState(() => readDraft(draftKey) ?? initialText);
+  const [draft, setDraft] = useState(() => readDraft(draftKey) ?? '');
 
   const changeDraft = useCallback(
     (text) => {

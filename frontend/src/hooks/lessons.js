@@ -3,7 +3,7 @@ import { applySlideProgress } from '../services/lessons/lessonProgress';
 import { PROGRESS_QUERY_KEYS } from './progress';
 import { defineWrite, useOptimisticQuery, useQueuedWrite } from './writeQueue';
 
-export const lessonKeys = {
+const lessonKeys = {
   list: (courseId) => ['lessons', 'list', courseId],
   detail: (lessonId) => ['lessons', 'detail', lessonId],
 };

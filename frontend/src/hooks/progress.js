@@ -6,7 +6,7 @@ import { useEffect } from 'react';
 import { fetchCourseProgress, fetchWeek } from '../api/progress';
 import { courseKeys } from './courses';
 
-export const progressKeys = {
+const progressKeys = {
   all: ['progress'],
   week: ['progress', 'week'],
   course: (courseId) => ['progress', 'course', courseId],

@@ -5,12 +5,17 @@ import { fetchSearchResults } from '../api/search';
 
 const RESULT_CACHE_TIME_MS = 60_000;
 
+export const searchKeys = {
+  all: ['search'],
+  results: (searchText) => ['search', searchText],
+};
+
 /** Each `searchText` has its own cache entry, so a slow response cannot replace a later one. */
 export function useSearchResults(searchText) {
   const isFocused = useIsFocused();
 
   return useQuery({
-    queryKey: ['search', searchText],
+    queryKey: searchKeys.results(searchText),
     queryFn: ({ signal }) => fetchSearchResults(searchText, { signal }),
     placeholderData: keepPreviousData,
     // Refetches on the return from a result, which the student may have changed or deleted.

@@ -13,7 +13,7 @@ import IconButton from './IconButton';
 const MAX_HEIGHT_FRACTION = 0.8;
 
 /**
- * A bottom sheet of `options` (`[{value, label, subtitle?, icon?, tone?, destructive?, disabled?}]`).
+ * A bottom sheet of `options` (`[{value, label, icon?, tone?, destructive?}]`).
  * With `value` it is a picker that marks the current option, and without it a menu. Pressing an
  * option calls `onDismiss()`, then `onSelect(option.value)`.
  */
@@ -40,11 +40,9 @@ export default function OptionSheet({ visible, title, options, value, onSelect, 
         key={String(option.value)}
         {...(isPicker && { role: 'radio', 'aria-checked': isSelected })}
         title={option.label}
-        subtitle={option.subtitle}
         icon={option.icon}
         tone={option.tone}
         destructive={option.destructive}
-        disabled={option.disabled}
         trailing={isSelected && <Icon name="checkmark-circle" size={24} color="primary" />}
         hasChevron={false}
         onPress={() => handleSelect(option)}

@@ -15,14 +15,13 @@ const LEFT_ACTIONS = {
 // The header does not scroll, so unbounded text would leave no room for the content.
 const MAX_FONT_SCALE = 1.4;
 
-/** `headerContent`, such as a search field, replaces the title. `onBack` defaults to `goBack`. */
+/** `headerContent`, such as a search field, replaces the title. */
 export default function ScreenHeader({
   title,
   subtitle,
   titleLineCount = 2,
   headerContent,
   leftAction = 'back',
-  onBack,
   rightAction,
 }) {
   const { t } = useTranslation();
@@ -35,11 +34,7 @@ export default function ScreenHeader({
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <View style={[styles.left, { width: rightWidth }]}>
-        <IconButton
-          icon={icon}
-          label={t(labelKey)}
-          onPress={onBack ?? (() => navigation.goBack())}
-        />
+        <IconButton icon={icon} label={t(labelKey)} onPress={() => navigation.goBack()} />
       </View>
       {headerContent ? (
         <View style={styles.customContent}>{headerContent}</View>

@@ -7,7 +7,7 @@ import { createThemedStyles } from '../../styles';
 import ConversationView from './ConversationView';
 import NewConversationView from './NewConversationView';
 
-/** Params: `{conversationId}`, or `{courseId?, context?, initialQuestion?}` for a new conversation. */
+/** Params: `{conversationId}`, or `{courseId?, context?}` for a new conversation. */
 export default function ChatScreen({ navigation, route }) {
   const insets = useSafeAreaInsets();
   const styles = useStyles();

@@ -53,7 +53,7 @@ export default function ConversationView({ conversationId, onDeleted }) {
       const editedDraft = drafts.prependToDraft(conversationId, text);
       if (hasSingleTurn) {
         // Without its only question the conversation is new again, and so is its draft.
-        drafts.prependToDraft(getNewDraftKey({ context }), editedDraft);
+        drafts.prependToDraft(getNewDraftKey(context), editedDraft);
         navigation.replaceParams({ courseId: conversation.courseId, context });
       }
       setDraft(hasSingleTurn ? '' : editedDraft);

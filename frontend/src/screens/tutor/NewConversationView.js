@@ -18,8 +18,8 @@ import { openContext } from '../../services/tutor/contexts';
 import { createThemedStyles } from '../../styles';
 import ChatComposer from './ChatComposer';
 
-/** A null `courseId` searches all courses. `initialQuestion` fills the composer and is not sent. */
-export default function NewConversationView({ courseId = null, context, initialQuestion }) {
+/** A null `courseId` searches all courses. */
+export default function NewConversationView({ courseId = null, context }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
@@ -27,7 +27,7 @@ export default function NewConversationView({ courseId = null, context, initialQ
   const askQuestion = useAskQuestion();
   const { data: courses, refetch: refetchCourses } = useCourses();
   const { data: courseSuggestions = [] } = useSuggestions(courseId, { enabled: !context });
-  const [draft, setDraft] = useDraft(getNewDraftKey({ context, initialQuestion }), initialQuestion);
+  const [draft, setDraft] = useDraft(getNewDraftKey(context));
   const courseTitle = courses?.find(({ id }) => id === courseId)?.title ?? null;
 
   function handleAsk(question) {

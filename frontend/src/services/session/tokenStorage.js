@@ -1,4 +1,4 @@
-export const TOKENS_KEY = 'chiron.tokens.v1';
+const TOKENS_KEY = 'chiron.tokens.v1';
 
 /** Resolves to the stored `{accessToken, refreshToken}`, or null. */
 export async function readTokens(secureStore) {

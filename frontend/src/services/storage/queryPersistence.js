@@ -1,6 +1,6 @@
 import { selectKeysToEvict } from './eviction';
 
-export const MAX_QUERY_AGE_MS = 90 * 24 * 60 * 60 * 1000;
+const MAX_QUERY_AGE_MS = 90 * 24 * 60 * 60 * 1000;
 // AsyncStorage on Android holds about 2 MB in a value and 6 MB in all. The rest of the total is
 // reserved for the write queue, drafts, attempt answers and the media index.
 export const MAX_QUERY_BYTES = 1_500_000;
