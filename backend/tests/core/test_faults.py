@@ -2,9 +2,9 @@ import asyncio
 from contextlib import AsyncExitStack
 
 import pytest
-from sqlalchemy import NullPool, create_engine, event, select, text
+from sqlalchemy import NullPool, create_engine, text
 
-from chiron.core.database import get_database_url, get_engine, open_system_transaction
+from chiron.core.database import get_database_url, open_system_transaction
 from chiron.core.settings import get_settings
 
 TERMINATE_OTHER_CONNECTIONS = text("""
@@ -52,21 +52,17 @@ async def one_free_connection(database):
         yield
 
 
-async def test_new_transaction_does_not_overtake_a_waiting_one(one_free_connection):
-    names = []
+async def test_transactions_get_a_connection_in_arrival_order(one_free_connection):
+    served_numbers = []
 
-    async def run_transaction(name):
+    async def run_transaction(number):
         async with open_system_transaction() as session:
             await session.connection()
-            names.append(name)
+            served_numbers.append(number)
 
-    async with asyncio.TaskGroup() as tasks, open_system_transaction() as session:
-        await session.connection()
-        tasks.create_task(run_transaction("waiting"))
-        await asyncio.sleep(0)
+    async with asyncio.TaskGroup() as tasks:
+        for number in range(200):
+            tasks.create_task(run_transaction(number))
+            await asyncio.sleep(0)
 
-        @event.listens_for(get_engine().sync_engine, "checkin", once=True)
-        def start_new_transaction(*_):
-            tasks.create_task(run_transaction("new"))
-
-    assert names == ["waiting", "new"]
+    assert served_numbers == list(range(200))
