@@ -10,6 +10,11 @@ async function openCourse(app) {
   await app.pressButton(COURSES.nursing.title);
 }
 
+async function openDocument(app) {
+  await openCourse(app);
+  await app.pressButton('courses.pageCount', { count: 12 });
+}
+
 captureScreenStates('list', { routes: ['GET /courses'], open: (app) => app.openTab('courses') });
 
 captureScreenStates('detail', {
@@ -27,6 +32,28 @@ test('tabs', async ({ app }) => {
   await app.captureState('detail-assessments');
   await app.getByRole('button', 'courses.pageCount', { count: 12 }).last().scrollIntoViewIfNeeded();
   await app.captureState('detail-documents');
+});
+
+test('document', async ({ app, page }) => {
+  await app.launch();
+  await openDocument(app);
+  await page.locator('[data-testid=pdf-page-1][data-rendered]').waitFor();
+  await app.captureState('document');
+});
+
+test('document missing', async ({ app, fixtureServer }) => {
+  fixtureServer.setSwitch('GET /media/{key}', { status: 404 });
+  await app.launch();
+  await openDocument(app);
+  await app.captureState('document-missing');
+});
+
+test('document unreadable', async ({ app, page }) => {
+  await page.route('**/media/*.pdf', (route) => route.fulfill({ body: 'Not a PDF.' }));
+  await app.launch();
+  await openDocument(app);
+  await app.getByRole('heading', 'tutor.viewer.unreadableTitle').waitFor();
+  await app.captureState('document-unreadable');
 });
 
 test('empty tab', async ({ app, fixtureServer }) => {

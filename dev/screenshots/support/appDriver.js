@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { NOW } from '../../mocks/fixtureServer/values.js';
 import { getArea, getScreenshotPath } from './outputPaths.js';
+import { SYSTEM_BARS_STYLESHEET } from './systemBars.js';
 import { createTranslator } from './translations.js';
 
 // A skeleton or a spinner never stops changing, so the wait for an idle page has a limit.
@@ -80,7 +81,7 @@ export async function createAppDriver({ page, language, testInfo }) {
         area: getArea(testInfo.titlePath[0]),
         state,
       };
-      await page.screenshot({ path: getScreenshotPath(capture) });
+      await page.screenshot({ path: getScreenshotPath(capture), style: SYSTEM_BARS_STYLESHEET });
       testInfo.annotations.push({ type: 'capture', description: state });
     },
   };

@@ -2,10 +2,12 @@ import { createTokens } from '../../mocks/fixtures/auth.js';
 import { startFixtureServer } from '../../mocks/fixtureServer/server.js';
 import { baseTest } from '../../playwright/baseTest.js';
 import { createAppDriver } from './appDriver.js';
+import { emulateSafeArea } from './systemBars.js';
 
 export const test = baseTest.extend({
   language: ['en', { option: true }],
   isSignedIn: [true, { option: true }],
+  safeAreaInsets: [{ top: 47, bottom: 34 }, { option: true }],
 
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   fixtureServer: async ({}, provide) => {
@@ -19,7 +21,8 @@ export const test = baseTest.extend({
   initialLocalStorage: ({ isSignedIn, language }, provide) =>
     provide(isSignedIn ? { 'chiron.tokens.v1': JSON.stringify(createTokens(language)) } : {}),
 
-  app: async ({ page, language }, provide, testInfo) => {
+  app: async ({ page, language, safeAreaInsets }, provide, testInfo) => {
+    await emulateSafeArea(page, safeAreaInsets);
     await provide(await createAppDriver({ page, language, testInfo }));
   },
 });
