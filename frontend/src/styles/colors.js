@@ -1,4 +1,8 @@
+// The logo matches the app icon in both themes.
+const logoColors = { logo: '#0064D2', onLogo: '#FFFFFF' };
+
 export const lightColors = {
+  ...logoColors,
   primary: '#0064D2',
   primaryTint: '#E6F2FF',
   source: '#00796B',
@@ -24,6 +28,7 @@ export const lightColors = {
 };
 
 export const darkColors = {
+  ...logoColors,
   primary: '#6CB2FF',
   primaryTint: '#14304F',
   source: '#5CD3C3',

@@ -11,7 +11,7 @@ export default function AppLogo() {
 
   return (
     <View style={[styles.logo, { width: size, height: size, borderRadius: size * 0.27 }]}>
-      <Icon name="pulse" size={size * 0.6} color="onPrimary" />
+      <Icon name="pulse" size={size * 0.6} color="onLogo" />
     </View>
   );
 }
@@ -20,7 +20,7 @@ const useStyles = createThemedStyles((theme) => ({
   logo: {
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: theme.colors.primary,
+    backgroundColor: theme.colors.logo,
     boxShadow: theme.shadows.floating,
   },
 }));

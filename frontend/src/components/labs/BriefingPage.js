@@ -7,6 +7,7 @@ import { createThemedStyles } from '../../styles';
 import MarkdownText from '../markdown/MarkdownText';
 import AppText from '../ui/AppText';
 import BriefingImage from './BriefingImage';
+import OpenImageButton from './OpenImageButton';
 
 /** The scrolling content of one briefing item. `onImagePress` receives `item`. */
 function BriefingPage({ item, isCurrent = true, onImagePress }) {
@@ -20,6 +21,10 @@ function BriefingPage({ item, isCurrent = true, onImagePress }) {
     if (isCurrent) scrollRef.current.flashScrollIndicators();
   }, [isCurrent]);
 
+  function handleImagePress() {
+    onImagePress(item);
+  }
+
   return (
     <ScrollView
       ref={scrollRef}
@@ -29,11 +34,20 @@ function BriefingPage({ item, isCurrent = true, onImagePress }) {
       onScroll={handleScroll}
       style={styles.page}
     >
-      {item.imageKey && <BriefingImage item={item} onPress={() => onImagePress(item)} />}
+      {item.imageKey && <BriefingImage item={item} onPress={handleImagePress} />}
       <View style={styles.text}>
-        <AppText role="heading" variant="heading" weight="bold">
-          {item.heading}
-        </AppText>
+        <View style={styles.headingRow}>
+          <AppText role="heading" variant="heading" weight="bold" style={styles.heading}>
+            {item.heading}
+          </AppText>
+          {item.imageKey && (
+            <OpenImageButton
+              imageKey={item.imageKey}
+              onPress={handleImagePress}
+              style={styles.imageButton}
+            />
+          )}
+        </View>
         <MarkdownText
           markdown={item.body}
           highlightedBlockIndex={spokenBlockIndex}
@@ -50,4 +64,8 @@ const useStyles = createThemedStyles((theme) => ({
   // Leaves horizontal drags to the deck.
   page: { touchAction: 'pan-y' },
   text: { gap: theme.spacing.sm, padding: 20 },
+  headingRow: { flexDirection: 'row', alignItems: 'flex-start' },
+  heading: { flex: 1 },
+  // The touch target extends past the heading's line and into the padding.
+  imageButton: { marginVertical: -9, marginRight: -theme.spacing.md },
 }));

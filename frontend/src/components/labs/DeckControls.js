@@ -11,7 +11,7 @@ import IconButton from '../ui/IconButton';
 export default function DeckControls({ items, index, onIndexChange, lastCardAction }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isNarrowLayout = useIsNarrowLayout();
+  const isNarrow = useIsNarrowLayout();
 
   function showCard(cardIndex) {
     const { heading } = items[cardIndex];
@@ -32,7 +32,7 @@ export default function DeckControls({ items, index, onIndexChange, lastCardActi
   if (index === items.length - 1) {
     return (
       <View style={styles.row}>
-        {isNarrowLayout ? (
+        {isNarrow ? (
           <IconButton {...previousProps} icon="chevron-back" size={50} />
         ) : (
           <Button {...previousProps} />

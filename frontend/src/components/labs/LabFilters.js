@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { STATUS_FILTERS } from '../../services/labs/labGroups';
-import { createThemedStyles, getCourseAppearance } from '../../styles';
+import { createThemedStyles } from '../../styles';
+import CourseSheet from '../courses/CourseSheet';
 import Chip from '../ui/Chip';
 import ChipRow from '../ui/ChipRow';
-import OptionSheet from '../ui/OptionSheet';
 
 /** `filter` is `{status, courseId}`. `onChange` receives the field that changed. */
 export default function LabFilters({ filter, courses, onChange }) {
@@ -13,11 +13,6 @@ export default function LabFilters({ filter, courses, onChange }) {
   const styles = useStyles();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const selectedCourse = courses.find((course) => course.id === filter.courseId);
-  const courseOptions = [{ id: null, title: t('common.allCourses') }, ...courses].map((course) => ({
-    value: course.id,
-    label: course.title,
-    ...getCourseAppearance(course.id),
-  }));
 
   return (
     <>
@@ -38,10 +33,10 @@ export default function LabFilters({ filter, courses, onChange }) {
           style={selectedCourse && styles.selectedCourseChip}
         />
       </ChipRow>
-      <OptionSheet
+      <CourseSheet
         visible={isSheetVisible}
         title={t('labs.filters.courseSheetTitle')}
-        options={courseOptions}
+        courses={courses}
         value={filter.courseId}
         onSelect={(courseId) => onChange({ courseId })}
         onDismiss={() => setIsSheetVisible(false)}

@@ -1,4 +1,3 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import ListRow from '../lists/ListRow';
 import IconTile from '../ui/IconTile';
 import StatusBadge from '../ui/StatusBadge';
 import DateTile, { DATE_TILE_SIZE } from './DateTile';
+import DueBadge from './DueBadge';
 
 const TILE_TONES = {
   overdue: 'error',
@@ -17,30 +17,6 @@ const TILE_TONES = {
   noDueDate: 'neutral',
   completed: 'success',
 };
-const DUE_SOON_DAY_COUNT = 1;
-const DAYS_PER_WEEK = 7;
-
-function DueBadge({ lab, now }) {
-  const { t } = useTranslation();
-  const { formatDueDate, formatTime } = useFormatters();
-  const remainingDayCount = differenceInCalendarDays(lab.dueAt, now);
-
-  if (getLabGroup(lab, now) === 'overdue') {
-    const label =
-      remainingDayCount === 0
-        ? t('labs.overdueSince', { time: formatTime(lab.dueAt) })
-        : t('labs.daysOverdue', { count: -remainingDayCount });
-    return <StatusBadge tone="error" label={label} />;
-  }
-  // Further ahead, the badge would only repeat the date on the tile.
-  if (remainingDayCount >= DAYS_PER_WEEK) return null;
-  return (
-    <StatusBadge
-      tone={remainingDayCount <= DUE_SOON_DAY_COUNT ? 'warning' : 'neutral'}
-      label={formatDueDate(lab.dueAt, now)}
-    />
-  );
-}
 
 function ProgressBadge({ lab, now }) {
   const { t } = useTranslation();
@@ -57,7 +33,7 @@ function ProgressBadge({ lab, now }) {
 
 /** `onPress` receives `lab`, so that a long list can give every row the same function. */
 function LabRow({ lab, now = new Date(), hasCourseTitle = true, onPress }) {
-  const isNarrowLayout = useIsNarrowLayout();
+  const isNarrow = useIsNarrowLayout();
   const tone = TILE_TONES[getLabGroup(lab, now)];
 
   return (
@@ -65,7 +41,7 @@ function LabRow({ lab, now = new Date(), hasCourseTitle = true, onPress }) {
       title={lab.title}
       subtitle={hasCourseTitle ? lab.courseTitle : null}
       subtitleLineCount={1}
-      hasChevron={!isNarrowLayout}
+      hasChevron={!isNarrow}
       leading={
         lab.dueAt ? (
           <DateTile date={lab.dueAt} tone={tone} />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { createThemedStyles } from '../../styles';
-import AppText from '../ui/AppText';
+import AppText, { MAX_BAR_FONT_SCALE } from '../ui/AppText';
 import Icon from '../ui/Icon';
 import IconButton from '../ui/IconButton';
 
@@ -28,7 +28,12 @@ export default function NarrationNotice({ status, isPlaying, onRetry }) {
     <View style={styles.notice}>
       <View accessible aria-live="polite" style={styles.message}>
         <Icon name={icon} size={18} color={color} />
-        <AppText variant="secondary" color={color} maxFontSizeMultiplier={1.4} style={styles.text}>
+        <AppText
+          variant="secondary"
+          color={color}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.text}
+        >
           {message}
         </AppText>
       </View>

@@ -24,6 +24,7 @@ export default function StandardLayout({ title, player, onAsk, onEnterFullScreen
   return (
     <StackScreen
       title={title}
+      titleLineCount={1}
       subtitle={t('lessons.slidePosition', { number: slideNumber, total: slideCount })}
       leftAction="close"
       rightAction={

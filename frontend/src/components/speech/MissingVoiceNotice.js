@@ -3,7 +3,7 @@ import { Platform, View } from 'react-native';
 
 import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { createThemedStyles } from '../../styles';
-import AppText from '../ui/AppText';
+import AppText, { MAX_BAR_FONT_SCALE } from '../ui/AppText';
 import Icon from '../ui/Icon';
 import IconButton from '../ui/IconButton';
 
@@ -18,10 +18,15 @@ export default function MissingVoiceNotice({ language, onDismiss, style }) {
     <View style={[styles.notice, style]}>
       <Icon name="volume-mute-outline" color="warning" />
       <View accessible role="alert" aria-live="polite" style={styles.text}>
-        <AppText variant="secondary" weight="semibold" color="warning" maxFontSizeMultiplier={1.4}>
+        <AppText
+          variant="secondary"
+          weight="semibold"
+          color="warning"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {title}
         </AppText>
-        <AppText variant="secondary" color="warning" maxFontSizeMultiplier={1.4}>
+        <AppText variant="secondary" color="warning" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {t(Platform.OS === 'ios' ? 'speech.voiceMissing.ios' : 'speech.voiceMissing.android')}
         </AppText>
       </View>

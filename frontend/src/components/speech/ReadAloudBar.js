@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useReadAloudPlayer } from '../../hooks/readAloud';
 import { useReadingSpeed } from '../../hooks/useReadingSpeed';
 import { createThemedStyles } from '../../styles';
-import AppText from '../ui/AppText';
+import AppText, { MAX_BAR_FONT_SCALE } from '../ui/AppText';
 import Card from '../ui/Card';
 import IconButton from '../ui/IconButton';
 import ProgressBar from '../ui/ProgressBar';
@@ -46,7 +46,7 @@ export default function ReadAloudBar({ style }) {
         onPress={isPaused ? resume : pause}
       />
       <View style={styles.progress}>
-        <AppText variant="secondary" weight="semibold" maxFontSizeMultiplier={1.4}>
+        <AppText variant="secondary" weight="semibold" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {t(`speech.status.${status}`, { position, total: utteranceCount })}
         </AppText>
         <ProgressBar progress={position / utteranceCount} label={t('speech.progress')} />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { createThemedStyles } from '../../styles';
-import AppText from '../ui/AppText';
+import AppText, { MAX_BAR_FONT_SCALE } from '../ui/AppText';
 import Touchable from '../ui/Touchable';
 
 /** Each press selects the next of `speeds`, and the first after the last. */
@@ -23,7 +23,12 @@ export default function SpeedButton({ speed, speeds, labelKey = 'speech.changeSp
       style={styles.button}
     >
       <View style={styles.pill}>
-        <AppText variant="secondary" weight="medium" color="muted" maxFontSizeMultiplier={1.4}>
+        <AppText
+          variant="secondary"
+          weight="medium"
+          color="muted"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {formatSpeed(speed)}
         </AppText>
       </View>

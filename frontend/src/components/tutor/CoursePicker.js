@@ -1,18 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getCourseAppearance } from '../../styles';
+import CourseSheet from '../courses/CourseSheet';
 import Chip from '../ui/Chip';
-import OptionSheet from '../ui/OptionSheet';
 
 /** A null `courseId` is "All courses". */
 export default function CoursePicker({ courses, courseId, onChange }) {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const options = [{ id: null, title: t('common.allCourses') }, ...courses].map(
-    ({ id, title }) => ({ value: id, label: title, ...getCourseAppearance(id) }),
-  );
-  const label = options.find(({ value }) => value === courseId)?.label ?? t('common.loading');
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const courseTitle = courses.find(({ id }) => id === courseId)?.title ?? t('common.loading');
+  const label = courseId === null ? t('common.allCourses') : courseTitle;
 
   return (
     <>
@@ -21,15 +18,15 @@ export default function CoursePicker({ courses, courseId, onChange }) {
         trailingIcon="chevron-down"
         label={label}
         aria-label={t('tutor.selectedCourse', { title: label })}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetVisible(true)}
       />
-      <OptionSheet
-        visible={isOpen}
+      <CourseSheet
+        visible={isSheetVisible}
         title={t('tutor.chooseCourse')}
-        options={options}
+        courses={courses}
         value={courseId}
         onSelect={onChange}
-        onDismiss={() => setIsOpen(false)}
+        onDismiss={() => setIsSheetVisible(false)}
       />
     </>
   );

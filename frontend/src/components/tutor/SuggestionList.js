@@ -38,9 +38,10 @@ const useStyles = createThemedStyles((theme) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: theme.spacing.md,
-    paddingHorizontal: theme.spacing.lg,
+    paddingLeft: theme.spacing.lg,
+    paddingRight: theme.spacing.md,
     paddingVertical: theme.spacing.md,
   },
-  text: { flex: 1 },
+  text: { flex: 1, letterSpacing: -0.15 },
   disabled: { opacity: theme.disabledOpacity },
 }));

@@ -118,7 +118,8 @@ const useStyles = createThemedStyles((theme) => ({
   jumpButton: {
     position: 'absolute',
     bottom: theme.spacing.md,
-    right: theme.spacing.sm,
+    // Between an answer's two groups of buttons.
+    alignSelf: 'center',
     borderWidth: 1,
     borderColor: theme.colors.border,
     backgroundColor: theme.colors.raisedSurface,

@@ -4,6 +4,8 @@ import { useAppTheme } from '../../styles';
 
 // iOS scales text to over 300%, at which the bars that do not scroll would fill the screen.
 export const MAX_FONT_SCALE = 2;
+// Headers and bars do not scroll, so their text must leave room for the content.
+export const MAX_BAR_FONT_SCALE = 1.4;
 // Large variants scale less than body text, so that a long word still fits on one line.
 const MAX_FONT_SCALES_BY_VARIANT = { title: 1.4, heading: 1.6 };
 

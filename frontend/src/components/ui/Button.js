@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { createThemedStyles, useAppTheme } from '../../styles';
-import AppText from './AppText';
+import AppText, { MAX_BAR_FONT_SCALE } from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
@@ -50,6 +50,7 @@ export default function Button({
         color={labelColor}
         weight="semibold"
         align="center"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={[styles.label, loading && !icon && styles.hidden]}
       >
         {label}

@@ -58,6 +58,6 @@ const useStyles = createThemedStyles((theme) => ({
     padding: theme.spacing.xl,
   },
   icon: { marginBottom: theme.spacing.xs },
-  message: { maxWidth: 310 },
-  action: { marginTop: theme.spacing.sm },
+  message: { maxWidth: 290 },
+  action: { minWidth: 128, marginTop: theme.spacing.sm },
 }));

@@ -5,15 +5,13 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../styles';
-import AppText from './AppText';
+import AppText, { MAX_BAR_FONT_SCALE } from './AppText';
 import IconButton from './IconButton';
 
 const LEFT_ACTIONS = {
   back: { icon: 'arrow-back', labelKey: 'common.back' },
   close: { icon: 'close', labelKey: 'common.close' },
 };
-// The header does not scroll, so unbounded text would leave no room for the content.
-const MAX_FONT_SCALE = 1.4;
 
 /** `headerContent`, such as a search field, replaces the title. */
 export default function ScreenHeader({
@@ -46,7 +44,7 @@ export default function ScreenHeader({
               weight="bold"
               align="center"
               numberOfLines={titleLineCount}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               style={styles.title}
             >
               {title}
@@ -57,7 +55,7 @@ export default function ScreenHeader({
                 color="muted"
                 align="center"
                 numberOfLines={titleLineCount}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               >
                 {subtitle}
               </AppText>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../styles';
-import AppText from './AppText';
+import AppText, { MAX_BAR_FONT_SCALE } from './AppText';
 import IconButton from './IconButton';
 import OfflineBanner from './OfflineBanner';
 
@@ -20,7 +20,7 @@ export default function TabScreen({ title, overline, hasSearch = true, children 
       <View style={styles.header}>
         <View style={styles.titles}>
           {overline ? (
-            <AppText variant="secondary" color="muted">
+            <AppText variant="secondary" color="muted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {overline}
             </AppText>
           ) : null}

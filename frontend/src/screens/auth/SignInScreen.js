@@ -92,6 +92,7 @@ const useStyles = createThemedStyles((theme) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingTop: theme.spacing.sm,
     paddingBottom: theme.spacing.lg,
   },
   appName: { marginTop: theme.spacing.lg, fontSize: 36, lineHeight: 44 },

@@ -1,6 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton, pressControl, server, setOnline } from '../../../testing';
+import {
+  advanceTime,
+  getJanuaryTime,
+  pressButton,
+  pressControl,
+  server,
+  setOnline,
+} from '../../../testing';
 import { buildLab, stubLabs } from '../../../testing/labs';
 import { buildCourse } from '../../../testing/progress';
 import { renderApp } from '../../../testing/renderApp';
@@ -157,4 +164,14 @@ it('reports a course that the student may no longer see', async () => {
   await openCourse();
 
   expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+});
+
+it('marks a lab as overdue when its due time passes', async () => {
+  stubLabs([buildLab({ dueAt: getJanuaryTime(13, 9, 42), briefingItemCount: 0 })]);
+  await openCourse();
+  await pressControl('radio', 'Labs');
+
+  await advanceTime(120_000);
+
+  expect(screen.getByText('Overdue since 09:42')).toBeOnTheScreen();
 });

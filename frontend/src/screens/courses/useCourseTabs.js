@@ -6,10 +6,12 @@ import LessonRow from '../../components/lessons/LessonRow';
 import { useCourseAssessments } from '../../hooks/assessments';
 import { useLabs } from '../../hooks/labs';
 import { useCourseLessons } from '../../hooks/lessons';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 
 /** Returns `{query, emptyIcon, renderRow}` for each tab of the course, by name and in tab order. */
 export function useCourseTabs(courseId) {
   const { navigate } = useNavigation();
+  const now = useCurrentTime();
   const lessonsQuery = useCourseLessons(courseId);
   const labsQuery = useLabs({ select: (labs) => labs.filter((lab) => lab.courseId === courseId) });
   const assessmentsQuery = useCourseAssessments(courseId);
@@ -31,6 +33,7 @@ export function useCourseTabs(courseId) {
       renderRow: (lab) => (
         <LabRow
           lab={lab}
+          now={now}
           hasCourseTitle={false}
           onPress={() => navigate('LabDetail', { labId: lab.id })}
         />

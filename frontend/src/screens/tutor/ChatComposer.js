@@ -4,7 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import QuestionField from '../../components/tutor/QuestionField';
 import ActionBar from '../../components/ui/ActionBar';
-import AppText from '../../components/ui/AppText';
+import AppText, { MAX_BAR_FONT_SCALE } from '../../components/ui/AppText';
 import ChipRow from '../../components/ui/ChipRow';
 import { useProfile, useUpdateProfile } from '../../hooks/profile';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -51,7 +51,7 @@ export default function ChatComposer({ draft, onChangeDraft, canSend = true, onS
           variant="caption"
           color="muted"
           align="center"
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={[styles.inset, styles.disclaimer]}
         >
           {t('tutor.composer.disclaimer')}

@@ -1,10 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createNetworkError, server, setAppState, setOnline } from '../../../testing';
+import { renderApp } from '../../../testing/renderApp';
 import {
   ANSWER_TEXT,
   ASK_ROUTE,
   buildMessages,
+  CONVERSATION_ID,
+  MESSAGES_ROUTE,
   renderChat,
   sendQuestion,
   stubConversation,
@@ -149,6 +152,18 @@ describe('a failed question', () => {
 
     expect(screen.getByLabelText('Your question')).toHaveProp('value', `${QUESTION_TEXT}\nA draft`);
     expect(screen.queryByText('Not sent')).not.toBeOnTheScreen();
+  });
+
+  it('is edited in the same conversation when the earlier messages have not loaded', async () => {
+    server.stubPending(MESSAGES_ROUTE);
+    await renderApp({ route: 'Chat', params: { conversationId: CONVERSATION_ID } });
+    await screen.findByText('Blood pressure');
+    server.stubError(ASK_ROUTE, 422, { code: 'invalid_request' });
+    sendQuestion(QUESTION_TEXT);
+
+    fireEvent.press(await screen.findByLabelText('Edit the question'));
+
+    expect(screen.queryByText('New conversation')).not.toBeOnTheScreen();
   });
 
   it.each([

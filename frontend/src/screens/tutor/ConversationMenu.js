@@ -9,11 +9,11 @@ import DeleteConversationDialog from './DeleteConversationDialog';
 export default function ConversationMenu({ conversation, onDeleted }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
 
   function handleSelect(action) {
-    if (action === 'delete') setIsDialogOpen(true);
+    if (action === 'delete') setIsDialogVisible(true);
     else navigation.replaceParams({ courseId: conversation.courseId });
   }
 
@@ -22,10 +22,10 @@ export default function ConversationMenu({ conversation, onDeleted }) {
       <IconButton
         icon="ellipsis-horizontal"
         label={t('tutor.options')}
-        onPress={() => setIsMenuOpen(true)}
+        onPress={() => setIsMenuVisible(true)}
       />
       <OptionSheet
-        visible={isMenuOpen}
+        visible={isMenuVisible}
         title={conversation.title}
         options={[
           { value: 'new', label: t('tutor.newConversation'), icon: 'add' },
@@ -37,13 +37,13 @@ export default function ConversationMenu({ conversation, onDeleted }) {
           },
         ]}
         onSelect={handleSelect}
-        onDismiss={() => setIsMenuOpen(false)}
+        onDismiss={() => setIsMenuVisible(false)}
       />
       <DeleteConversationDialog
-        visible={isDialogOpen}
+        visible={isDialogVisible}
         conversation={conversation}
         onDeleted={onDeleted}
-        onDismiss={() => setIsDialogOpen(false)}
+        onDismiss={() => setIsDialogVisible(false)}
       />
     </>
   );

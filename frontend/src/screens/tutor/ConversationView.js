@@ -28,7 +28,7 @@ export default function ConversationView({ conversationId, onDeleted }) {
   const { conversation, isLocal, isNotFound, messagesQuery, turns, pendingTurn } =
     useThread(conversationId);
   const [draft, setDraft] = useDraft(conversationId);
-  const hasSingleTurn = turns.length === 1;
+  const hasSingleLocalTurn = isLocal && turns.length === 1;
 
   const handleOpenContext = useCallback(
     (context) => openContext(navigation, context),
@@ -51,15 +51,15 @@ export default function ConversationView({ conversationId, onDeleted }) {
     ({ id, text, failure, context: attachedContext }) => {
       const context = failure.code === 'not_found' ? null : attachedContext;
       const editedDraft = drafts.prependToDraft(conversationId, text);
-      if (hasSingleTurn) {
+      if (hasSingleLocalTurn) {
         // Without its only question the conversation is new again, and so is its draft.
         drafts.prependToDraft(getNewDraftKey(context), editedDraft);
         navigation.replaceParams({ courseId: conversation.courseId, context });
       }
-      setDraft(hasSingleTurn ? '' : editedDraft);
+      setDraft(hasSingleLocalTurn ? '' : editedDraft);
       outbox.removeQuestions((question) => question.id === id);
     },
-    [outbox, drafts, setDraft, navigation, conversation, conversationId, hasSingleTurn],
+    [outbox, drafts, setDraft, navigation, conversation, conversationId, hasSingleLocalTurn],
   );
 
   return (
