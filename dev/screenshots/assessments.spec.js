@@ -24,6 +24,12 @@ async function openResult(app) {
   await app.pressButton('assessments.intro.viewResult');
 }
 
+async function returnFromIntroToHome(app) {
+  await app.pressButton('common.back');
+  await app.pressButton('common.back');
+  await app.openTab('home');
+}
+
 function confirmSubmission(app) {
   return app
     .getByRole('dialog', 'assessments.review.confirmTitle')
@@ -127,6 +133,19 @@ test('time up', async ({ app, fixtureServer }) => {
   await app.captureState('submission-time-up');
   await app.pressButton('common.close');
   await app.captureState('intro-submission-pending');
+  await returnFromIntroToHome(app);
+  await app.captureState('home-submission-pending');
+});
+
+test('leaving', async ({ app }) => {
+  await app.launch();
+  await resumeAttempt(app);
+  await app.waitUntilRendered();
+  await app.pressButton('common.close');
+  await app.pressButton('assessments.leave.confirm');
+  await app.captureState('intro-timer');
+  await returnFromIntroToHome(app);
+  await app.captureState('home-in-progress');
 });
 
 test('full marks', async ({ app, fixtureServer }) => {

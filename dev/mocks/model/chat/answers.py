@@ -20,7 +20,7 @@ REQUEST_STEMS = extract_stems("""
     answer briefing continue correct detail else example give go key lab lesson main point prepare
     question right simply slide summarise summarize summary wrong
     ακόμα άλλο απάντηση απλά βασικά διαφάνεια δώσε ενότητα ενότητας εργαστήριο ερώτηση κάτι λάθος
-    οδηγίες παράδειγμα περίληψη προετοίμασε σημεία συνέχισε σωστή
+    οδηγίες παράδειγμα περίληψη προετοίμασε προετοιμαστώ σημεία συνέχισε σωστή
 """)
 
 

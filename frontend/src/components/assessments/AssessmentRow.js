@@ -64,7 +64,6 @@ export default function AssessmentRow({ assessment, onPress }) {
     >
       {bestAttempt && (
         <StatusBadge
-          tone="success"
           label={t('assessments.row.bestScore', {
             percent: formatPercent(bestAttempt.score / bestAttempt.maxScore),
           })}

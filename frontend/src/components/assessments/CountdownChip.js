@@ -4,12 +4,11 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import { createThemedStyles, useAppTheme } from '../../styles';
 import { formatDuration } from '../../utils/formatters';
-import AppText from '../ui/AppText';
+import AppText, { MAX_BAR_FONT_SCALE } from '../ui/AppText';
 import Icon from '../ui/Icon';
 
 const SECONDS_PER_MINUTE = 60;
 const ANNOUNCED_SECONDS = [300, 60, 30, 10];
-const MAX_FONT_SCALE = 1.4;
 
 // A screen reader would read "1:30" as a time of day.
 function describeTimeLeft(t, totalSeconds) {
@@ -22,7 +21,7 @@ function describeTimeLeft(t, totalSeconds) {
   return t('assessments.timeLeft', { duration: parts.filter(Boolean).join(', ') });
 }
 
-export default function CountdownChip({ remainingSeconds }) {
+export default function CountdownChip({ remainingSeconds, style }) {
   const { t } = useTranslation();
   const isLastMinute = remainingSeconds <= SECONDS_PER_MINUTE;
   const { color, tint } = useAppTheme().tones[isLastMinute ? 'error' : 'primary'];
@@ -40,13 +39,13 @@ export default function CountdownChip({ remainingSeconds }) {
       accessible
       role="timer"
       aria-label={label}
-      style={[styles.chip, { backgroundColor: tint }]}
+      style={[styles.chip, { backgroundColor: tint }, style]}
     >
       <Icon name={isLastMinute ? 'alarm' : 'time-outline'} size={16} color={color} />
       <AppText
         variant="secondary"
         weight="bold"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={[styles.time, { color }]}
       >
         {formatDuration(remainingSeconds)}

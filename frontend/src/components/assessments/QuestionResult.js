@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { isIncorrect, isUnanswered } from '../../services/assessments/questionList';
 import { createThemedStyles } from '../../styles';
+import { bindQuantities } from '../markdown/bindQuantities';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import Chip from '../ui/Chip';
@@ -11,7 +12,6 @@ import StatusBadge from '../ui/StatusBadge';
 
 function ChosenAnswer({ question }) {
   const { t } = useTranslation();
-  const option = question.options[question.chosenIndex];
 
   if (isUnanswered(question)) {
     return (
@@ -20,6 +20,7 @@ function ChosenAnswer({ question }) {
       </Notice>
     );
   }
+  const option = bindQuantities(question.options[question.chosenIndex]);
   if (isIncorrect(question)) {
     return (
       <Notice tone="error" icon="close-circle">
@@ -45,16 +46,18 @@ export default function QuestionResult({ question, onAskPress, style }) {
         {flagged && <StatusBadge tone="warning" icon="flag" label={t('assessments.flagged')} />}
       </View>
       <AppText role="heading" weight="semibold">
-        {stem}
+        {bindQuantities(stem)}
       </AppText>
       <ChosenAnswer question={question} />
       {isIncorrect(question) && (
         <Notice tone="success">
-          {t('assessments.result.correctAnswer', { option: options[answerKey.correctIndex] })}
+          {t('assessments.result.correctAnswer', {
+            option: bindQuantities(options[answerKey.correctIndex]),
+          })}
         </Notice>
       )}
       {answerKey.explanation ? (
-        <AppText variant="secondary">{answerKey.explanation}</AppText>
+        <AppText variant="secondary">{bindQuantities(answerKey.explanation)}</AppText>
       ) : null}
       <Chip
         variant="tonal"

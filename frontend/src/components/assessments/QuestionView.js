@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { createThemedStyles } from '../../styles';
+import { bindQuantities } from '../markdown/bindQuantities';
 import AppText from '../ui/AppText';
 import Chip from '../ui/Chip';
 import ProgressBar from '../ui/ProgressBar';
@@ -35,7 +36,7 @@ export default function QuestionView({ question, questionCount, isSaved, isConne
       </View>
       <ScrollView key={question.id} contentContainerStyle={styles.content}>
         <AppText role="heading" variant="heading" weight="bold">
-          {stem}
+          {bindQuantities(stem)}
         </AppText>
         {points > 1 && (
           <AppText variant="secondary" color="muted">
@@ -64,7 +65,12 @@ const useStyles = createThemedStyles((theme) => ({
     paddingHorizontal: theme.spacing.lg,
     paddingTop: theme.spacing.md,
   },
-  statusRow: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.sm },
+  statusRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: theme.spacing.sm,
+  },
   content: { gap: theme.spacing.xs, padding: theme.spacing.lg, paddingTop: 6 },
   options: { gap: theme.spacing.md, marginTop: theme.spacing.lg },
 }));

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles } from '../../styles';
-import AppText from '../ui/AppText';
+import AppText, { MAX_BAR_FONT_SCALE } from '../ui/AppText';
 import Icon from '../ui/Icon';
 
 const APPEARANCES = {
@@ -10,18 +10,27 @@ const APPEARANCES = {
   saving: { icon: 'cloud-upload-outline', color: 'muted' },
   local: { icon: 'phone-portrait-outline', color: 'warning' },
 };
+// Fits the longest Greek word at the default text size.
+const MIN_WIDTH = 124;
 
 export default function SaveStatus({ isSaved, isConnected }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const styles = useStyles();
+  const minWidth = MIN_WIDTH * Math.min(fontScale, MAX_BAR_FONT_SCALE);
   const unsavedStatus = isConnected ? 'saving' : 'local';
   const status = isSaved ? 'saved' : unsavedStatus;
   const { icon, color } = APPEARANCES[status];
 
   return (
-    <View style={styles.status}>
+    <View style={[styles.status, { minWidth }]}>
       <Icon name={icon} size={18} color={color} />
-      <AppText variant="secondary" color={color} style={styles.label}>
+      <AppText
+        variant="secondary"
+        color={color}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.label}
+      >
         {t(`assessments.saveStatus.${status}`)}
       </AppText>
     </View>

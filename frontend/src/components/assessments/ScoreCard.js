@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { countAttemptsLeft } from '../../services/assessments/assessmentStatus';
 import { createThemedStyles } from '../../styles';
@@ -7,10 +7,14 @@ import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import ScoreRing from './ScoreRing';
 
+// Above this font scale the text goes under the ring, because a Greek word needs the width.
+const MAX_ROW_FONT_SCALE = 1.3;
+
 /** `assessment` is undefined until it has loaded. */
 export default function ScoreCard({ score, maxScore, assessment }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isRow = useWindowDimensions().fontScale <= MAX_ROW_FONT_SCALE;
   const details = [
     t('assessments.result.points', { count: maxScore }),
     assessment?.availability === 'open' &&
@@ -18,9 +22,9 @@ export default function ScoreCard({ score, maxScore, assessment }) {
   ];
 
   return (
-    <Card accessible style={styles.card}>
+    <Card accessible style={[styles.card, isRow && styles.row]}>
       <ScoreRing fraction={score / maxScore} />
-      <View style={styles.texts}>
+      <View style={isRow && styles.texts}>
         <AppText variant="title">
           {t('assessments.fraction', { value: score, total: maxScore })}
         </AppText>
@@ -33,6 +37,7 @@ export default function ScoreCard({ score, maxScore, assessment }) {
 }
 
 const useStyles = createThemedStyles((theme) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.lg },
+  card: { gap: theme.spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center' },
   texts: { flex: 1 },
 }));

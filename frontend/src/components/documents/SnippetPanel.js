@@ -4,6 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { createThemedStyles } from '../../styles';
 import ActionBar from '../ui/ActionBar';
+import { bindQuantities } from '../markdown/bindQuantities';
 import AppText from '../ui/AppText';
 import Chip from '../ui/Chip';
 import IconButton from '../ui/IconButton';
@@ -65,7 +66,7 @@ export default function SnippetPanel({ citations, citationIndex, isOnCitedPage, 
         style={[styles.snippet, { maxHeight: height * MAX_SNIPPET_HEIGHT_FRACTION }]}
       >
         <AppText selectable variant="secondary" style={styles.snippetText}>
-          {t('tutor.viewer.snippet', { snippet })}
+          {t('tutor.viewer.snippet', { snippet: bindQuantities(snippet) })}
         </AppText>
       </ScrollView>
     </ActionBar>

@@ -1,3 +1,4 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -9,7 +10,7 @@ import MetricCard from './MetricCard';
 // At the default text size. Below it, a Greek word is wider than its card.
 const MIN_TWO_COLUMN_WIDTH = 320;
 
-export default function MetricGrid({ week, onListPress, onItemPress, onStreakPress }) {
+export default function MetricGrid({ week, now, onListPress, onItemPress, onStreakPress }) {
   const { t } = useTranslation();
   const { formatNumber, formatPattern } = useFormatters();
   const { width, fontScale } = useWindowDimensions();
@@ -26,13 +27,20 @@ export default function MetricGrid({ week, onListPress, onItemPress, onStreakPre
     };
   }
 
+  function formatDeadlineDay(dueAt) {
+    const dayOffset = differenceInCalendarDays(dueAt, now);
+    if (dayOffset === 0) return t('common.today');
+    if (dayOffset === 1) return t('common.tomorrow');
+    return formatPattern(dueAt, isNarrow ? 'd MMM' : 'EEE d MMM');
+  }
+
   function getDeadlineProps() {
     if (!nextDeadline) {
       return { tone: 'neutral', value: t('home.deadline.none'), label: t('home.deadline.empty') };
     }
     return {
       tone: 'error',
-      value: formatPattern(nextDeadline.dueAt, isNarrow ? 'd MMM' : 'EEE d MMM'),
+      value: formatDeadlineDay(nextDeadline.dueAt),
       label: nextDeadline.title,
       onPress: () => onItemPress(nextDeadline),
     };

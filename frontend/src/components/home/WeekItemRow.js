@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import DateTile from '../labs/DateTile';
+import DueBadge from '../labs/DueBadge';
 import ListRow from '../lists/ListRow';
 import StatusBadge from '../ui/StatusBadge';
 
@@ -13,10 +14,10 @@ const ITEM_ICONS = {
   assessment: 'clipboard-outline',
 };
 
-/** A lesson, lab or assessment that is either completed or due. */
+/** A completed lesson, lab or assessment, or a lab that is due. */
 export default function WeekItemRow({ item, onPress }) {
   const { t } = useTranslation();
-  const { formatDueDate, formatInlineDueDate } = useFormatters();
+  const { formatDueDate } = useFormatters();
   const isNarrow = useIsNarrowLayout();
   const rowProps = {
     title: item.title,
@@ -35,12 +36,10 @@ export default function WeekItemRow({ item, onPress }) {
     );
   }
 
-  const isOverdue = isPast(item.dueAt);
-  const tone = isOverdue ? 'error' : 'primary';
-  const date = formatInlineDueDate(item.dueAt);
+  const tone = isPast(item.dueAt) ? 'error' : 'primary';
   return (
     <ListRow {...rowProps} leading={<DateTile date={item.dueAt} tone={tone} />}>
-      <StatusBadge tone={tone} label={t(isOverdue ? 'home.wasDue' : 'home.due', { date })} />
+      <DueBadge lab={item} now={new Date()} />
     </ListRow>
   );
 }

@@ -11,6 +11,7 @@ import SubmissionView from '../../components/assessments/SubmissionView';
 import Button from '../../components/ui/Button';
 import ConfirmDialog from '../../components/ui/ConfirmDialog';
 import StackScreen from '../../components/ui/StackScreen';
+import WakeLock from '../../components/ui/WakeLock';
 import { buildQuestionList, isUnanswered } from '../../services/assessments/questionList';
 import AttemptTimer from './AttemptTimer';
 
@@ -109,6 +110,7 @@ export default function ActiveAttempt({ attempt, draft }) {
 
   return (
     <>
+      {hasTimer && <WakeLock />}
       <StackScreen
         {...getStepProps()}
         rightAction={hasTimer && <AttemptTimer deadlineAt={deadlineAt} />}

@@ -4,6 +4,7 @@ import { advanceTime, flushUpdates, pressButton, server, setOnline } from '../..
 import {
   ASSESSMENT_ROUTE,
   buildAssessment,
+  buildAttempt,
   buildResult,
   START_ROUTE,
   stubAttemptRoutes,
@@ -50,6 +51,15 @@ describe('AssessmentIntroScreen', () => {
 
     expect(screen.getByText(reason)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Start/, disabled: false })).not.toBeOnTheScreen();
+  });
+
+  it('shows the time left in an attempt that the student has left', async () => {
+    const view = await openScreen('Attempt');
+    server.stub(ASSESSMENT_ROUTE, buildAssessment({ attempts: [buildAttempt()] }));
+
+    await restartAtScreen(view, 'AssessmentIntro');
+
+    expect(screen.getByRole('timer')).toHaveTextContent(/2:00/);
   });
 
   it('does not start offline', async () => {

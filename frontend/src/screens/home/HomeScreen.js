@@ -11,11 +11,13 @@ import SectionHeading from '../../components/lists/SectionHeading';
 import Notice from '../../components/ui/Notice';
 import QueryView from '../../components/ui/QueryView';
 import TabScreen from '../../components/ui/TabScreen';
+import { useLatestAttemptId } from '../../hooks/attempts';
 import { useCourses } from '../../hooks/courses';
 import { useWeek, useWeekRefetch } from '../../hooks/progress';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createThemedStyles } from '../../styles';
+import AttemptCard from './AttemptCard';
 import { openItem } from './openItem';
 
 // Reserves the overline's height, so that the title does not move when the week arrives.
@@ -28,6 +30,7 @@ export default function HomeScreen({ navigation }) {
   const now = useCurrentTime();
   const coursesQuery = useCourses();
   const weekQuery = useWeek();
+  const attemptId = useLatestAttemptId();
   const { data: week, isFetching, isError } = weekQuery;
   useWeekRefetch(week, now);
 
@@ -43,8 +46,15 @@ export default function HomeScreen({ navigation }) {
             {t('home.lastUpdated', { date: formatShortDate(week.today) })}
           </Notice>
         )}
+        {attemptId && (
+          <AttemptCard
+            attemptId={attemptId}
+            onPress={() => navigation.navigate('Attempt', { attemptId })}
+          />
+        )}
         <MetricGrid
           week={week}
+          now={now}
           onListPress={(listName) => navigation.navigate('WeekItems', { listName })}
           onItemPress={(item) => openItem(navigation, item)}
           onStreakPress={() => navigation.navigate('Activity')}

@@ -24,6 +24,10 @@ const UNFINISHED_LESSON = {
   imageKey: '3.png',
 };
 
+function buildDeadline(dayOfMonth) {
+  return { ...DUE_LAB, dueAt: getJanuaryTime(dayOfMonth, 18) };
+}
+
 function stubWeek(overrides) {
   server.stub('GET /home/week', buildWeek(overrides));
 }
@@ -44,7 +48,9 @@ describe('cards', () => {
   it.each([
     ['Labs due: 2', { labsDue: [DUE_LAB, DUE_LAB] }],
     ['Item completed: 1', { completedItems: [DUE_LAB] }],
-    ['Next deadline: Thu 14 Jan, Manual blood pressure', { nextDeadline: DUE_LAB }],
+    ['Next deadline: Today, Manual blood pressure', { nextDeadline: buildDeadline(13) }],
+    ['Next deadline: Tomorrow, Manual blood pressure', { nextDeadline: buildDeadline(14) }],
+    ['Next deadline: Fri 15 Jan, Manual blood pressure', { nextDeadline: buildDeadline(15) }],
     ['Day streak: 2', { streakDayCount: 2 }],
     ['No labs due: 0', {}],
     ['None completed yet: 0', {}],
@@ -61,7 +67,7 @@ describe('cards', () => {
 
     await pressButton('Lab due: 1');
 
-    expect(screen.getByText('Due tomorrow, 10:00')).toBeOnTheScreen();
+    expect(screen.getByText('Tomorrow, 10:00')).toBeOnTheScreen();
   });
 
   it('open the completed items', async () => {
