@@ -20,7 +20,7 @@ const LANGUAGE_CASES = [
 ];
 
 for (const { locale, tabName, buttonName, question, expectedText } of LANGUAGE_CASES) {
-  test(`an answer is read in the profile language ${locale}`, async ({
+  test(`acceptance check 5: an answer is read in the profile language ${locale}`, async ({
     page,
     student,
     studentApi,

@@ -1,3 +1,4 @@
+import { seedConversation } from './support/chat.js';
 import { signIn } from './support/signIn.js';
 import { expect, test } from './support/test.js';
 
@@ -26,10 +27,7 @@ test("a search for words of the tutor's answer opens its conversation", async ({
   page,
   studentApi,
 }) => {
-  const conversation = await studentApi.post('/conversations', { data: {} });
-  await studentApi.post(`/conversations/${conversation.id}/messages`, {
-    data: { text: 'Ποιος είναι ο φυσικός βηματοδότης της καρδιάς;' },
-  });
+  await seedConversation(studentApi, ['Ποιος είναι ο φυσικός βηματοδότης της καρδιάς;']);
 
   await submitSearch(page, 'φλεβοκομβοσ');
   await page.getByRole('button', { name: /φλεβόκομβος/i }).click();

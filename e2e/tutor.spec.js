@@ -23,7 +23,10 @@ function pressStopOnceStreaming() {
   return true;
 }
 
-test('a source chip opens the document at the cited page', async ({ page, student }) => {
+test('acceptance check 2: a source chip opens the document at the cited page', async ({
+  page,
+  student,
+}) => {
   await signIn(page, student);
   await openNewConversation(page);
   await askTutor(page, CUFF_QUESTION);
@@ -33,7 +36,7 @@ test('a source chip opens the document at the cited page', async ({ page, studen
   await expect(page.getByText('12 / 12')).toBeVisible();
 });
 
-test('an answer outside the course material has the label and no chip', async ({
+test('acceptance check 3: an answer outside the course material has the label and no chip', async ({
   page,
   student,
 }) => {
@@ -46,7 +49,10 @@ test('an answer outside the course material has the label and no chip', async ({
   await expect(answer.getByRole('button', { name: /^Source/ })).toHaveCount(0);
 });
 
-test('Step-by-step gives numbered steps and survives a restart', async ({ page, student }) => {
+test('acceptance check 4: Step-by-step gives numbered steps and survives a restart', async ({
+  page,
+  student,
+}) => {
   await signIn(page, student);
   await openNewConversation(page);
   await page.getByRole('radio', { name: 'Step-by-step' }).click();
@@ -59,7 +65,7 @@ test('Step-by-step gives numbered steps and survives a restart', async ({ page, 
   await expect(page.getByRole('radio', { name: 'Step-by-step' })).toBeChecked();
 });
 
-test('thumbs up is stored and stays selected after a reload', async ({
+test('acceptance check 6: thumbs up is stored and stays selected after a reload', async ({
   page,
   student,
   studentApi,

@@ -9,8 +9,8 @@ function installSpeechRecorder() {
   function startFirstUtterance() {
     const [utterance] = queue;
     if (!utterance) return;
-    const { text, lang, rate = 1, voice } = utterance;
-    recorder.utterances.push({ text, language: lang, rate, voiceLanguage: voice?.lang });
+    const { text, lang, rate = 1 } = utterance;
+    recorder.utterances.push({ text, language: lang, rate });
     queueMicrotask(() => utterance.onstart(new Event('start')));
   }
 
@@ -50,7 +50,7 @@ function installSpeechRecorder() {
 export async function createSpeechControls(page) {
   await page.addInitScript(installSpeechRecorder);
   return {
-    /** Resolves to `{text, language, rate, voiceLanguage}` of each utterance since the page load. */
+    /** Resolves to `{text, language, rate}` of each utterance since the page load. */
     getUtterances: () => page.evaluate(() => window.speechSynthesis.utterances),
     isSpeaking: () => page.evaluate(() => window.speechSynthesis.speaking),
     removeVoice: (language) =>

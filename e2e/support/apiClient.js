@@ -12,7 +12,7 @@ export async function createApiClient({ apiUrl, bearerToken }) {
     failOnStatusCode: true,
     extraHTTPHeaders: {
       Authorization: `Bearer ${bearerToken}`,
-      'X-Time-Zone': Intl.DateTimeFormat().resolvedOptions().timeZone,
+      'X-Time-Zone': process.env.TZ,
       // The API closes idle connections, which would race with a reused one.
       Connection: 'close',
     },

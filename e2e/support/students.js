@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { courseIds as demoCourseIds } from '../../dev/seed/demo.mjs';
+import { courseIds } from '../../dev/seed/demo.mjs';
 
 export async function enrolStudent(adminApi, { email, name }, courseId) {
   const buffer = Buffer.from(`email,name\n${email},${name}\n`);
@@ -9,10 +9,10 @@ export async function enrolStudent(adminApi, { email, name }, courseId) {
   });
 }
 
-/** Invites a new student, by default to the three demo courses, and returns `{email, name}`. */
-export async function inviteStudent(adminApi, courseIds = Object.values(demoCourseIds)) {
+/** Invites a new student to the three demo courses, and returns `{email, name}`. */
+export async function inviteStudent(adminApi) {
   const student = { email: `student-${randomUUID().slice(0, 8)}@example.edu`, name: 'Sam Taylor' };
-  for (const courseId of courseIds) {
+  for (const courseId of Object.values(courseIds)) {
     await enrolStudent(adminApi, student, courseId);
   }
   return student;
