@@ -51,6 +51,12 @@ def test_steps_style_quotes_every_step_of_a_procedure():
     ]
 
 
+def test_steps_style_quotes_consecutive_sentences():
+    source = "Find the radial pulse. Press. Count. Record. A radial pulse may be weak."
+
+    assert ask_question("Radial pulse", source, style="steps").endswith("4. Record. [1]")
+
+
 def test_answer_does_not_open_with_an_unrelated_sentence():
     assert ask_question("INR", WARFARIN) == "Check the INR. [1]"
 

@@ -9,7 +9,7 @@ from dev.mocks.model.chat.selection import (
     remove_quoted,
     select_matches,
     select_passage,
-    select_procedure,
+    select_steps,
     select_summary,
 )
 from dev.mocks.model.terms import extract_stems
@@ -41,10 +41,8 @@ def quote_matches(prompt: Prompt) -> str:
     passage = select_passage(passages, question_stems=question_stems)
     if not passage:
         return ""
-    procedure = select_procedure(passage, question_stems=question_stems)
-    if procedure and prompt.style == "steps":
-        return format_sentences(procedure, prompt)
-    sentences = select_matches(
+    select_sentences = select_steps if prompt.style == "steps" else select_matches
+    sentences = select_sentences(
         passage, question_stems=question_stems, count=SENTENCE_COUNTS[prompt.style]
     )
     return format_sentences(sentences, prompt)

@@ -41,15 +41,19 @@ def select_matches(passage: Passage, *, question_stems: set[str], count: int) ->
     return quote_with_antecedents(passage.sentences, ranked_indexes[:count])
 
 
-def select_procedure(passage: Passage, *, question_stems: set[str]) -> list[Sentence]:
-    """Return the best sentence and the numbered list that it introduces, if there is one."""
+def select_steps(passage: Passage, *, question_stems: set[str], count: int) -> list[Sentence]:
+    """Return the best sentence with the numbered list, or else the sentences, that follow it."""
     scores = score_sentences(passage.sentences, question_stems)
     best_sentence, *later_sentences = passage.sentences[scores.index(max(scores)) :]
-    if not any(sentence.is_step for sentence in later_sentences[:MAX_INTRODUCTION_SENTENCE_COUNT]):
-        return []
-    return [
-        sentence for sentence in passage.sentences if sentence.is_step or sentence is best_sentence
-    ]
+    if any(sentence.is_step for sentence in later_sentences[:MAX_INTRODUCTION_SENTENCE_COUNT]):
+        return [
+            sentence
+            for sentence in passage.sentences
+            if sentence.is_step or sentence is best_sentence
+        ]
+    if len(later_sentences) >= count - 1:
+        return [best_sentence, *later_sentences[: count - 1]]
+    return select_matches(passage, question_stems=question_stems, count=count)
 
 
 def quote_with_antecedents(sentences: list[Sentence], indexes: list[int]) -> list[Sentence]:
