@@ -116,7 +116,9 @@ export function useAttemptOutcomes() {
   const queryClient = useQueryClient();
   useEffect(
     () =>
-      attemptStore.subscribeToOutcomes(({ attemptId, result }) => {
+      attemptStore.subscribeToOutcomes(({ attemptId, result, isWithdrawn }) => {
+        // Cached questions without a draft would read as an attempt that has a result.
+        if (isWithdrawn) queryClient.removeQueries({ queryKey: attemptKeys.questions(attemptId) });
         // Results and conversations that were read during this attempt lack the correct answers.
         queryClient.invalidateQueries({ queryKey: conversationKeys.all });
         queryClient.invalidateQueries({ queryKey: attemptKeys.results });

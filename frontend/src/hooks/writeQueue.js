@@ -4,7 +4,7 @@ import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import i18n from '../config/i18n';
 import { useStudentSession } from '../context/SessionProvider';
 import { useSnackbar } from '../context/SnackbarProvider';
-import { applyWrites, getWriteDefinition } from '../services/writeDefinitions';
+import { applyWrites } from '../services/writeDefinitions';
 
 export { defineWrite } from '../services/writeDefinitions';
 

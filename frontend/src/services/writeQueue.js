@@ -1,9 +1,7 @@
-import { onlineManager } from '@tanstack/react-query';
-
 import { isPermanentError } from '../api/errors';
-import { getBackoffDelay } from './backoff';
 import { subscribeToDeviceState } from './deviceState';
 import { createEmitter } from './emitter';
+import { createSendLoop } from './sendLoop';
 import { getWriteDefinition } from './writeDefinitions';
 
 /**
@@ -19,9 +17,6 @@ export async function openWriteQueue({ namespace, queryClient, signal }) {
     .sort((a, b) => a.sequenceNumber - b.sequenceNumber);
   // State, not an event: a refusal at start-up can arrive before anything has subscribed.
   let lastRefusal = null;
-  let isFlushing = false;
-  let retryCount = 0;
-  let retryTimer;
 
   function removeWrite(write) {
     writes = writes.filter((pendingWrite) => pendingWrite !== write);
@@ -57,26 +52,11 @@ export async function openWriteQueue({ namespace, queryClient, signal }) {
     }
   }
 
-  async function flushWrites() {
-    if (isFlushing) {
-      return;
-    }
-    isFlushing = true;
-    clearTimeout(retryTimer);
-    try {
-      while (writes.length > 0 && onlineManager.isOnline() && !signal.aborted) {
-        await sendWrite(writes[0]);
-        retryCount = 0;
-      }
-    } catch {
-      if (!signal.aborted) {
-        retryTimer = setTimeout(flushWrites, getBackoffDelay(retryCount));
-        retryCount += 1;
-      }
-    } finally {
-      isFlushing = false;
-    }
-  }
+  const flushWrites = createSendLoop({
+    hasWork: () => writes.length > 0,
+    sendNext: () => sendWrite(writes[0]),
+    signal,
+  });
 
   /** Resolves when the write is stored, which is before it is sent. */
   async function enqueueWrite(type, payload) {
@@ -89,7 +69,6 @@ export async function openWriteQueue({ namespace, queryClient, signal }) {
   }
 
   subscribeToDeviceState(flushWrites, signal);
-  signal.addEventListener('abort', () => clearTimeout(retryTimer));
   flushWrites();
 
   return {

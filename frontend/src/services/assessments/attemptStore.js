@@ -28,10 +28,12 @@ export function openAttemptStore({ storage, signal }) {
       changes.emit();
     }
 
-    function handleEnd({ result, lateAnswerCount }) {
+    function handleEnd({ result, lateAnswerCount, isWithdrawn }) {
+      // The attempt continues if its assessment is published again.
+      if (isWithdrawn) syncsByAttemptId.delete(attemptId);
       if (lateAnswerCount > 0) storage.setItem(LATE_COUNT_KEY_PREFIX + attemptId, lateAnswerCount);
       storage.removeItem(draftKey);
-      outcomes.emit({ attemptId, result });
+      outcomes.emit({ attemptId, result, isWithdrawn });
       changes.emit();
     }
 
@@ -82,7 +84,7 @@ export function openAttemptStore({ storage, signal }) {
   subscribeToDeviceState(refreshAttempts, signal);
   signal.addEventListener('abort', () => {
     unsubscribeClock();
-    syncsByAttemptId.forEach((sync) => sync.clearTimers());
+    syncsByAttemptId.forEach((sync) => sync.clearDeadlineTimer());
   });
   refreshAttempts();
 

@@ -1,28 +1,22 @@
-import { onlineManager } from '@tanstack/react-query';
-
 import { saveAnswers, submitAttempt } from '../../api/assessments';
-import { getBackoffDelay } from '../backoff';
+import { createSendLoop } from '../sendLoop';
 import { applyAnswerChange, buildAnswerSet, hasUnsavedChanges, mergeResponse } from './draft';
 
-// Caps the backoff at 4 s, so that several retries fit in the server's 30 s grace period.
-const MAX_BACKOFF_RETRY_COUNT = 2;
+// Several retries must fit in the server's 30 s grace period.
+const MAX_RETRY_DELAY_MS = 4000;
 // setTimeout overflows above 24.8 days, and an untimed attempt can last longer.
 const MAX_TIMER_DELAY_MS = 60 * 60 * 1000;
-// After any other error the answers stay on the phone and are sent again.
-const FINAL_ERROR_CODES = ['attempt_closed', 'not_found'];
 
 /**
  * Sends one attempt's draft, one request at a time, and submits it at the deadline. Its state is
  * `{draft, isTimeUp, hasFailed}`, or null once the attempt has ended. `onEnd` then receives
- * `{result}` after a submission, or `{lateAnswerCount}` after a refusal.
+ * `{result}` after a submission, `{lateAnswerCount}` after a refusal, or `{isWithdrawn}` when the
+ * student may no longer see the assessment.
  */
 export function createAttemptSync({ attemptId, draft, clock, signal, onChange, onEnd }) {
   let state = { draft, isTimeUp: false, hasFailed: false };
   let isRefreshRequested = false;
-  let isSending = false;
-  let retryCount = 0;
   let deadlineTimer;
-  let retryTimer;
 
   const isActive = () => state !== null && !signal.aborted;
   const isSubmitDue = () => state.draft.isSubmitRequested || state.isTimeUp;
@@ -33,13 +27,12 @@ export function createAttemptSync({ attemptId, draft, clock, signal, onChange, o
     onChange(state.draft);
   }
 
-  function clearTimers() {
+  function clearDeadlineTimer() {
     clearTimeout(deadlineTimer);
-    clearTimeout(retryTimer);
   }
 
   function endAttempt(outcome) {
-    clearTimers();
+    clearDeadlineTimer();
     state = null;
     onEnd(outcome);
   }
@@ -78,33 +71,31 @@ export function createAttemptSync({ attemptId, draft, clock, signal, onChange, o
     else updateState({ isTimeUp: true });
   }
 
+  /** Rethrows an `error` after which the answers stay on the phone and are sent again. */
   function handleError(error) {
-    if (FINAL_ERROR_CODES.includes(error.code)) {
+    if (!isActive()) return;
+    if (error.code === 'attempt_closed') {
       endAttempt({ lateAnswerCount: error.lateAnswerCount });
-      return;
+    } else if (error.code === 'not_found') {
+      endAttempt({ isWithdrawn: true });
+    } else {
+      isRefreshRequested = true;
+      updateState({ hasFailed: true });
+      throw error;
     }
-    isRefreshRequested = true;
-    updateState({ hasFailed: true });
-    retryTimer = setTimeout(synchronizeAttempt, getBackoffDelay(retryCount));
-    retryCount = Math.min(retryCount + 1, MAX_BACKOFF_RETRY_COUNT);
   }
 
-  async function synchronizeAttempt() {
+  const flushDraft = createSendLoop({
+    hasWork: () => isActive() && isRequestDue(),
+    sendNext: () => sendDraft().catch(handleError),
+    maxRetryDelayMs: MAX_RETRY_DELAY_MS,
+    signal,
+  });
+
+  function synchronizeAttempt() {
     if (!isActive()) return;
     watchDeadline();
-    if (isSending) return;
-    isSending = true;
-    clearTimeout(retryTimer);
-    try {
-      while (isActive() && isRequestDue() && onlineManager.isOnline()) {
-        await sendDraft();
-        retryCount = 0;
-      }
-    } catch (error) {
-      if (isActive()) handleError(error);
-    } finally {
-      isSending = false;
-    }
+    flushDraft();
   }
 
   /** Takes the server's time, deadline and answers again. A save returns all three. */
@@ -122,7 +113,7 @@ export function createAttemptSync({ attemptId, draft, clock, signal, onChange, o
   return {
     getState: () => state,
     refreshAttempt,
-    clearTimers,
+    clearDeadlineTimer,
     receiveAttempt(attempt) {
       if (!isActive()) return;
       receiveResponse(attempt);
