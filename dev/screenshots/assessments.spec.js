@@ -137,7 +137,9 @@ test('time up', async ({ app, fixtureServer }) => {
   await app.captureState('home-submission-pending');
 });
 
-test('leaving', async ({ app }) => {
+test('leaving', async ({ app, fixtureServer }) => {
+  const { title } = ASSESSMENTS.inProgress;
+  fixtureServer.setSwitch(ATTEMPT_ROUTE, { response: { ...ATTEMPT, title } });
   await app.launch();
   await resumeAttempt(app);
   await app.waitUntilRendered();

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../../styles';
-import { bindQuantities } from '../markdown/bindQuantities';
 import AppText from '../ui/AppText';
 import Touchable from '../ui/Touchable';
 
@@ -28,7 +27,7 @@ export default function AnswerOption({ letter, text, isChosen, onPress }) {
           {letter}
         </AppText>
       </View>
-      <AppText style={styles.text}>{bindQuantities(text)}</AppText>
+      <AppText style={styles.text}>{text}</AppText>
     </Touchable>
   );
 }

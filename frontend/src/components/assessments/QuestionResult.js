@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { isIncorrect, isUnanswered } from '../../services/assessments/questionList';
 import { createThemedStyles } from '../../styles';
-import { bindQuantities } from '../markdown/bindQuantities';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import Chip from '../ui/Chip';
@@ -12,6 +11,7 @@ import StatusBadge from '../ui/StatusBadge';
 
 function ChosenAnswer({ question }) {
   const { t } = useTranslation();
+  const option = question.options[question.chosenIndex];
 
   if (isUnanswered(question)) {
     return (
@@ -20,7 +20,6 @@ function ChosenAnswer({ question }) {
       </Notice>
     );
   }
-  const option = bindQuantities(question.options[question.chosenIndex]);
   if (isIncorrect(question)) {
     return (
       <Notice tone="error" icon="close-circle">
@@ -46,18 +45,16 @@ export default function QuestionResult({ question, onAskPress, style }) {
         {flagged && <StatusBadge tone="warning" icon="flag" label={t('assessments.flagged')} />}
       </View>
       <AppText role="heading" weight="semibold">
-        {bindQuantities(stem)}
+        {stem}
       </AppText>
       <ChosenAnswer question={question} />
       {isIncorrect(question) && (
         <Notice tone="success">
-          {t('assessments.result.correctAnswer', {
-            option: bindQuantities(options[answerKey.correctIndex]),
-          })}
+          {t('assessments.result.correctAnswer', { option: options[answerKey.correctIndex] })}
         </Notice>
       )}
       {answerKey.explanation ? (
-        <AppText variant="secondary">{bindQuantities(answerKey.explanation)}</AppText>
+        <AppText variant="secondary">{answerKey.explanation}</AppText>
       ) : null}
       <Chip
         variant="tonal"

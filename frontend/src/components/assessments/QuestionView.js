@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { createThemedStyles } from '../../styles';
-import { bindQuantities } from '../markdown/bindQuantities';
 import AppText from '../ui/AppText';
 import Chip from '../ui/Chip';
 import ProgressBar from '../ui/ProgressBar';
@@ -36,7 +35,7 @@ export default function QuestionView({ question, questionCount, isSaved, isConne
       </View>
       <ScrollView key={question.id} contentContainerStyle={styles.content}>
         <AppText role="heading" variant="heading" weight="bold">
-          {bindQuantities(stem)}
+          {stem}
         </AppText>
         {points > 1 && (
           <AppText variant="secondary" color="muted">

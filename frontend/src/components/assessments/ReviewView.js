@@ -53,7 +53,7 @@ const useStyles = createThemedStyles((theme) => ({
   totals: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: theme.spacing.xs,
+    gap: theme.spacing.sm,
     paddingHorizontal: theme.spacing.sm,
     paddingVertical: 14,
   },

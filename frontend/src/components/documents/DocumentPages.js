@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useServices } from '../../context/ServicesProvider';
 import { createThemedStyles } from '../../styles';
-import AppText from '../ui/AppText';
+import AppText, { MAX_BAR_FONT_SCALE } from '../ui/AppText';
 import PlaceholderView from '../ui/PlaceholderView';
 
 /** The PDF at the local `uri`, under an indicator of `visiblePage`. */
@@ -48,6 +48,7 @@ export default function DocumentPages({
           variant="secondary"
           weight="medium"
           color="inverseOnSurface"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           aria-label={t('tutor.viewer.pagePosition', { page: visiblePage, total: pageCount })}
         >
           {`${visiblePage} / ${pageCount}`}

@@ -4,7 +4,6 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { createThemedStyles } from '../../styles';
 import ActionBar from '../ui/ActionBar';
-import { bindQuantities } from '../markdown/bindQuantities';
 import AppText from '../ui/AppText';
 import Chip from '../ui/Chip';
 import IconButton from '../ui/IconButton';
@@ -66,7 +65,7 @@ export default function SnippetPanel({ citations, citationIndex, isOnCitedPage, 
         style={[styles.snippet, { maxHeight: height * MAX_SNIPPET_HEIGHT_FRACTION }]}
       >
         <AppText selectable variant="secondary" style={styles.snippetText}>
-          {t('tutor.viewer.snippet', { snippet: bindQuantities(snippet) })}
+          {t('tutor.viewer.snippet', { snippet })}
         </AppText>
       </ScrollView>
     </ActionBar>

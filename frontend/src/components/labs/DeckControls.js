@@ -29,27 +29,31 @@ export default function DeckControls({ items, index, onIndexChange, lastCardActi
     onPress: () => showCard(index - 1),
   };
 
-  if (index === items.length - 1) {
+  const isLastCard = index === items.length - 1;
+  const previousButton = isNarrow ? (
+    <IconButton {...previousProps} icon="chevron-back" size={50} />
+  ) : (
+    <Button {...previousProps} />
+  );
+  const nextButton = <Button label={t('common.next')} onPress={() => showCard(index + 1)} />;
+
+  if (isLastCard || isNarrow) {
     return (
       <View style={styles.row}>
-        {isNarrow ? (
-          <IconButton {...previousProps} icon="chevron-back" size={50} />
-        ) : (
-          <Button {...previousProps} />
-        )}
-        <View style={styles.lastCardAction}>{lastCardAction}</View>
+        {previousButton}
+        <View style={styles.mainAction}>{isLastCard ? lastCardAction : nextButton}</View>
       </View>
     );
   }
   return (
     <ButtonRow>
-      <Button {...previousProps} />
-      <Button label={t('common.next')} onPress={() => showCard(index + 1)} />
+      {previousButton}
+      {nextButton}
     </ButtonRow>
   );
 }
 
 const useStyles = createThemedStyles((theme) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md },
-  lastCardAction: { flex: 1 },
+  mainAction: { flex: 1 },
 }));

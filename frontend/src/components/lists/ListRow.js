@@ -6,8 +6,8 @@ import Icon from '../ui/Icon';
 import IconTile from '../ui/IconTile';
 import Touchable from '../ui/Touchable';
 
-// Above this font scale the tile is omitted, because the text needs its width.
-const MAX_TILE_FONT_SCALE = 1.5;
+// Above this font scale the title needs the width, so the tile is omitted and `value` goes below.
+const MAX_REGULAR_FONT_SCALE = 1.5;
 
 /**
  * `icon` and `tone` draw a tile, and `leading` is for any other element in that position.
@@ -31,9 +31,10 @@ export default function ListRow({
   children,
   ...containerProps
 }) {
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useWindowDimensions().fontScale > MAX_REGULAR_FONT_SCALE;
   const styles = useStyles();
   const Container = onPress ? Touchable : View;
+  const valueText = value ? <AppText color="muted">{value}</AppText> : null;
 
   return (
     <Container
@@ -42,9 +43,7 @@ export default function ListRow({
       style={[styles.row, disabled && styles.disabled, style]}
     >
       {leading}
-      {icon && fontScale <= MAX_TILE_FONT_SCALE && (
-        <IconTile icon={icon} tone={destructive ? 'error' : tone} />
-      )}
+      {icon && !isLargeText && <IconTile icon={icon} tone={destructive ? 'error' : tone} />}
       <View style={styles.body}>
         <AppText
           weight="semibold"
@@ -59,9 +58,10 @@ export default function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {isLargeText && valueText}
         {children ? <View style={styles.details}>{children}</View> : null}
       </View>
-      {value ? <AppText color="muted">{value}</AppText> : null}
+      {!isLargeText && valueText}
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} color="muted" />}
     </Container>
