@@ -32,6 +32,14 @@
       textarea {
         field-sizing: content;
       }
+      /* Unlike a phone, Chromium ignores the no-break space before an inline box (a citation badge). */
+      [dir='auto'] > [role='link'] {
+        display: inline;
+        padding: 2px 6px;
+        & > * {
+          display: inline;
+        }
+      }
       @media (min-width: 600px) {
         body {
           width: 390px;
