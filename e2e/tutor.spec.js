@@ -96,30 +96,34 @@ test('Stop ends a streaming answer and keeps its text', async ({ page, student, 
   await expect(page.getByTestId('answer')).toContainText(/\w.*You stopped this answer/);
 });
 
-test('a new answer does not move a thread that is scrolled up', async ({
-  page,
-  student,
-  studentApi,
-}) => {
-  await studentApi.patch('/me', { data: { explainStyle: 'detailed' } });
-  await seedConversation(studentApi, [
-    CUFF_QUESTION,
-    'What is warfarin for?',
-    'What is a half-life?',
-  ]);
-  await signIn(page, student);
-  await openConversation(page, CUFF_QUESTION);
-  await expect(page.getByTestId('answer')).toHaveCount(3);
-  const firstQuestion = page.getByTestId('question').last();
-  await sendQuestion(page, 'How do I take a manual blood pressure?');
-  await expect(page.getByTestId('question')).toHaveCount(4);
+test.describe('a thread that is scrolled up when an answer arrives', () => {
+  test.beforeEach(async ({ page, student, studentApi }) => {
+    await studentApi.patch('/me', { data: { explainStyle: 'detailed' } });
+    await seedConversation(studentApi, [
+      CUFF_QUESTION,
+      'What is warfarin for?',
+      'What is a half-life?',
+    ]);
+    await signIn(page, student);
+    await openConversation(page, CUFF_QUESTION);
+    await expect(page.getByTestId('answer')).toHaveCount(3);
+    const firstQuestion = page.getByTestId('question').last();
+    await sendQuestion(page, 'How do I take a manual blood pressure?');
+    await expect(page.getByTestId('question')).toHaveCount(4);
 
-  await firstQuestion.evaluate((element) => element.scrollIntoView());
-  await expect(page.getByTestId('answer')).toHaveCount(4);
+    await firstQuestion.evaluate((element) => element.scrollIntoView());
+    await expect(page.getByTestId('answer')).toHaveCount(4);
+  });
 
-  await expect(firstQuestion).toBeInViewport();
-  await page.getByRole('button', { name: 'Jump to the latest message' }).click();
-  await expect(page.getByRole('button', { name: 'Read aloud' }).first()).toBeInViewport();
+  test('stays where it is', async ({ page }) => {
+    await expect(page.getByTestId('question').last()).toBeInViewport();
+  });
+
+  test('jumps to the answer on request', async ({ page }) => {
+    await page.getByRole('button', { name: 'Jump to the latest message' }).click();
+
+    await expect(page.getByRole('button', { name: 'Read aloud' }).first()).toBeInViewport();
+  });
 });
 
 test('a restart in mid-answer leaves one question and its answer', async ({

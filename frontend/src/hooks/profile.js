@@ -7,6 +7,7 @@ import { deleteAccount, fetchDataExport, fetchProfile, patchProfile } from '../a
 import i18n, { getDeviceLanguage } from '../config/i18n';
 import { useServices } from '../context/ServicesProvider';
 import { useSession, useStudentSession } from '../context/SessionProvider';
+import { DELETION_REQUESTED_KEY } from '../services/session/sessionStore';
 import { defineWrite, useOptimisticQuery, useQueuedWrite } from './writeQueue';
 
 const PROFILE_KEY = ['profile'];
@@ -95,9 +96,10 @@ export function useExportData() {
  * the callbacks given to `mutate`; pass `onSuccess` here instead.
  */
 export function useDeleteAccount({ onSuccess } = {}) {
-  const { signOut } = useSession();
+  const { signOut, studentSession } = useSession();
   return useMutation({
     mutationFn: async () => {
+      await studentSession.storage.setItem(DELETION_REQUESTED_KEY, true);
       await deleteAccount();
       await signOut();
     },

@@ -176,6 +176,16 @@ describe('useDeleteAccount', () => {
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
   });
 
+  it('clears the phone when the response is lost and the token is then refused', async () => {
+    server.stubNetworkError('DELETE /me');
+    const session = await renderDeletion();
+    await act(() => session.deleteAccount().catch(() => {}));
+
+    await act(() => expireSignIn(session));
+
+    await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
+  });
+
   it('keeps the data when the request fails', async () => {
     server.stubError('DELETE /me', 503);
     const { deleteAccount } = await renderDeletion();

@@ -7,6 +7,8 @@ import { runHostedLogin } from './hostedLogin';
 import { openStudentSession } from './studentSession';
 import { readTokens, removeTokens, writeTokens } from './tokenStorage';
 
+export const DELETION_REQUESTED_KEY = 'deletionRequested';
+
 const SIGN_IN_STATES_BY_ERROR_CODE = {
   access_denied: 'cancelled',
   account_unavailable: 'accountUnavailable',
@@ -55,11 +57,21 @@ export function createSessionStore(services) {
     return pendingCleanup;
   }
 
+  function handleRejection(signInState) {
+    // If the response to a deletion was lost, the revoked token is its only confirmation.
+    const isDeleted = state.studentSession?.storage.getItem(DELETION_REQUESTED_KEY);
+    return endSession(signInState, isDeleted ? removeAllEntries : removeCachedEntries);
+  }
+
   async function startSession(tokens) {
     sessionController = new AbortController();
     const { signal } = sessionController;
-    const onRejected = (signInState) => endSession(signInState, removeCachedEntries);
-    const studentSession = await openStudentSession({ tokens, services, signal, onRejected });
+    const studentSession = await openStudentSession({
+      tokens,
+      services,
+      signal,
+      onRejected: handleRejection,
+    });
     if (!signal.aborted) {
       updateState({ status: 'signedIn', signInState: 'idle', studentSession });
     }
