@@ -12,6 +12,7 @@ import Notice from '../../components/ui/Notice';
 import OfflineBanner from '../../components/ui/OfflineBanner';
 import { useSession } from '../../context/SessionProvider';
 import { useLanguage } from '../../hooks/profile';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { createThemedStyles } from '../../styles';
 
 // A refused account replaces the screen. A state that a retry can resolve adds a notice.
@@ -30,6 +31,7 @@ export default function SignInScreen() {
   const { t } = useTranslation();
   const { signInState, signIn, resetSignInState } = useSession();
   const { language, changeLanguage } = useLanguage();
+  const isNarrow = useIsNarrowLayout();
   const styles = useStyles();
   const button = BUTTONS[signInState] ?? BUTTONS.idle;
   const noticeTone = NOTICE_TONES[signInState];
@@ -46,6 +48,9 @@ export default function SignInScreen() {
     );
   }
 
+  // On a small phone, both the tagline and a notice would push the medical notice out of view.
+  const hasTagline = !(isNarrow && noticeTone);
+
   return (
     <SafeAreaView style={styles.screen}>
       <OfflineBanner />
@@ -56,9 +61,11 @@ export default function SignInScreen() {
           <AppText role="heading" variant="title" style={styles.appName}>
             {t('common.appName')}
           </AppText>
-          <AppText color="muted" align="center" style={styles.tagline}>
-            {t('auth.tagline')}
-          </AppText>
+          {hasTagline && (
+            <AppText color="muted" align="center" style={styles.tagline}>
+              {t('auth.tagline')}
+            </AppText>
+          )}
         </View>
         <SafetyNoticesCard />
       </ScrollView>
